@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const TOKENS_PER_CREDIT = 100;
+export const MIN_CREDIT_BALANCE = 5;
+/** Upper bound for a short first question without attachments. */
+export const SHORT_QUESTION_CREDITS = 20;
+
+export interface TokenUsage {
+  inputTokens: number;
+  outputTokens: number;
+}
+
+/** One charge. Its document ID is the `requestId`, and it holds counts only. */
+export const ledgerEntrySchema = z.object({
+  credits: z.int(),
+  inputTokens: z.int(),
+  outputTokens: z.int(),
+  attachmentCredits: z.int(),
+  createdAt: z.iso.datetime(),
+});
+export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+
+export function calculateAnswerCredits({ inputTokens, outputTokens }: TokenUsage): number {
+  return Math.max(1, Math.ceil((inputTokens + outputTokens) / TOKENS_PER_CREDIT));
+}
+
+export function calculateAttachmentCredits(extractedTokens: number): number {
+  return Math.ceil(extractedTokens / TOKENS_PER_CREDIT);
+}

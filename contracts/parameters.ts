@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const baseUrlSchema = z.url().transform((url) => url.replace(/\/$/, ''));
+
+/** The parsed values of a table that maps parameter names to schemas. */
+export type ParameterValues<Schemas extends z.ZodRawShape> = z.output<z.ZodObject<Schemas>>;
+
+/** Parses configuration. The error names each missing or invalid parameter, but no value. */
+export function parseParameters<Schemas extends z.ZodRawShape>(
+  schemas: Schemas,
+  values: Record<string, string | undefined>,
+): ParameterValues<Schemas> {
+  const result = z.object(schemas).safeParse(values);
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+import { languageCodeSchema } from './languages';
+
+export const SCHOOLS = ['hanafi', 'maliki', 'shafii', 'hanbali', 'jafari'] as const;
+export const schoolSchema = z.enum(SCHOOLS);
+export type School = z.infer<typeof schoolSchema>;
+
+/** `language` differs from the answer's when the corpus has no translation into that language. */
+const translationSchema = z.object({ text: z.string(), language: languageCodeSchema });
+
+/** `id` is `quran:<surah>:<verse>` or `quran:<surah>:<first>-<last>`. */
+export const quranSourceSchema = z.object({
+  kind: z.literal('quran'),
+  id: z.string(),
+  surahNumber: z.int(),
+  surahName: z.string(),
+  verses: z.array(z.object({ number: z.int(), arabic: z.string() })).min(1),
+  translation: translationSchema.nullable(),
+  attribution: z.string(),
+});
+export type QuranSource = z.infer<typeof quranSourceSchema>;
+
+export const hadithSourceSchema = z.object({
+  kind: z.literal('hadith'),
+  id: z.string(),
+  arabic: z.string(),
+  translation: translationSchema.nullable(),
+  grade: z.string(),
+  /** The collections that record it, with numbers where known. */
+  reference: z.string(),
+  attribution: z.string(),
+});
+export type HadithSource = z.infer<typeof hadithSourceSchema>;
+
+export const supplicationSourceSchema = z.object({
+  kind: z.literal('dua'),
+  id: z.string(),
+  title: z.string(),
+  arabic: z.string(),
+  transliteration: z.string().nullable(),
+  translation: translationSchema.nullable(),
+  reference: z.string(),
+  attribution: z.string(),
+});
+export type SupplicationSource = z.infer<typeof supplicationSourceSchema>;
+
+export const fiqhSourceSchema = z.object({
+  kind: z.literal('fiqh'),
+  id: z.string(),
+  language: languageCodeSchema,
+  question: z.string(),
+  /** One entry per view, with the schools that hold it. */
+  positions: z.array(z.object({ text: z.string(), schools: z.array(schoolSchema) })),
+  attribution: z.string(),
+});
+export type FiqhSource = z.infer<typeof fiqhSourceSchema>;
+
+export const termSourceSchema = z.object({
+  kind: z.literal('term'),
+  id: z.string(),
+  language: languageCodeSchema,
+  term: z.string(),
+  arabic: z.string(),
+  definition: z.string(),
+  attribution: z.string(),
+});
+export type TermSource = z.infer<typeof termSourceSchema>;
+
+/** A user's attachment. It is never presented as a library source. */
+export const fileSourceSchema = z.object({
+  kind: z.literal('file'),
+  id: z.string(),
+  fileName: z.string(),
+  pageNumber: z.int().nullable(),
+});
+export type FileSource = z.infer<typeof fileSourceSchema>;
+
+/** Every `id` starts with `<kind>:` and matches `[a-z0-9_.:-]+`. */
+export const sourceSchema = z.discriminatedUnion('kind', [
+  quranSourceSchema,
+  hadithSourceSchema,
+  supplicationSourceSchema,
+  fiqhSourceSchema,
+  termSourceSchema,
+  fileSourceSchema,
+]);
+export type Source = z.infer<typeof sourceSchema>;
