@@ -1,0 +1,30 @@
+import type { Account } from '@contracts/account';
+import { type Entitlement, entitlementSchema } from '@contracts/entitlement';
+import { tierSchema } from '@contracts/plans';
+
+import { readConsents } from './consents';
+import type { UserContext } from '../http/authenticate';
+
+/** Returns true when a paid period has ended and the store has not yet been asked about it. */
+export function isRenewalDue(entitlement: Entitlement, now: Date): boolean {
+  const isPaid = tierSchema.safeParse(entitlement.plan).success;
+  return isPaid && entitlement.status === 'active' && now >= new Date(entitlement.periodEnd);
+}
+
+/** Reads the entitlement, after asking the store about it when a renewal is due. */
+export async function readEntitlement(context: UserContext): Promise<Entitlement> {
+  const snapshot = await context.refs.entitlement.get();
+  const entitlement = entitlementSchema.parse(snapshot.data());
+  if (!isRenewalDue(entitlement, context.getCurrentTime())) return entitlement;
+  // A static import would load the store clients at every start of streamAnswer.
+  const { refreshEntitlement } = await import('../billing/refresh-entitlement');
+  return refreshEntitlement(context, entitlement);
+}
+
+export async function readAccount(context: UserContext): Promise<Account> {
+  const [consents, entitlement] = await Promise.all([
+    readConsents(context.refs),
+    readEntitlement(context),
+  ]);
+  return { user: context.user, consents, entitlement };
+}

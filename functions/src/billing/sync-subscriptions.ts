@@ -1,0 +1,4 @@
+import type { FunctionDependencies } from '../dependencies';
+
+// SEAM
+export async function syncSubscriptions(_dependencies: FunctionDependencies): Promise<void> {}

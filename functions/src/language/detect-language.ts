@@ -1,0 +1,4 @@
+// SEAM
+export function detectLanguage(_text: string): string | null {
+  return null;
+}
