@@ -1,0 +1,4 @@
+import { createProductionServices } from '@/production-services';
+import { registerApp } from '@/register-app';
+
+registerApp(createProductionServices());

@@ -1,0 +1,1 @@
+export { HistoryDrawerLayout as default } from '@/components/history/HistoryDrawerLayout';

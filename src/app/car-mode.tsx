@@ -1,0 +1,1 @@
+export { CarModeScreen as default } from '@/components/voice/CarModeScreen';

@@ -1,0 +1,1 @@
+export { CheckQuoteScreen as default } from '@/components/library/CheckQuoteScreen';

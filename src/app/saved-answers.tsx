@@ -1,0 +1,1 @@
+export { SavedAnswersScreen as default } from '@/components/history/SavedAnswersScreen';

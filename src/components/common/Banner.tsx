@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { RADII, SPACING } from '@/constants/layout';
+import { useAppearance } from '@/hooks/use-appearance';
+
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { type Tone, TONE_COLORS } from './tones';
+
+interface BannerProps {
+  icon: IconName;
+  message: string;
+  tone?: Tone;
+}
+
+export function Banner({ icon, message, tone = 'neutral' }: BannerProps): ReactNode {
+  const { colors } = useAppearance();
+  const { content, background } = TONE_COLORS[tone];
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <AppIcon name={icon} size={18} color={content} />
+      <AppText variant="secondary" color={content} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.block,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useGoBack } from '@/hooks/use-go-back';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ScreenFrame } from './ScreenFrame';
+
+interface ScreenProps {
+  title?: string;
+  navigation?: 'back' | 'close' | 'none';
+  headerActions?: ReactNode;
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set it to false when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  navigation = 'back',
+  headerActions,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const hasHeader = navigation !== 'none' || title !== undefined;
+  return (
+    <ScreenFrame>
+      {hasHeader && (
+        <View style={[styles.header, navigation === 'none' && styles.headerWithoutButton]}>
+          {navigation !== 'none' && (
+            <IconButton
+              icon={navigation === 'back' ? 'arrow-left' : 'close'}
+              label={t(`common.${navigation}`)}
+              onPress={goBack}
+            />
+          )}
+          <View style={styles.title}>
+            {title !== undefined && (
+              <AppText
+                role="heading"
+                variant="subheading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {title}
+              </AppText>
+            )}
+          </View>
+          {headerActions}
+        </View>
+      )}
+      {isScrollable ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixedContent}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...CONTENT_COLUMN,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+  headerWithoutButton: { paddingStart: SPACING.xl },
+  title: { flex: 1 },
+  scrollContent: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    gap: SPACING.xl,
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  fixedContent: { ...CONTENT_COLUMN, flex: 1 },
+  footer: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

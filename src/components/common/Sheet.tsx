@@ -1,0 +1,159 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/layout';
+import { useAppearance } from '@/hooks/use-appearance';
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { useRegisterSheet } from '@/hooks/use-open-sheets';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export const InsideSheetContext = createContext(false);
+
+const TOP_GAP = 48;
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** The title is content, not a UI string. */
+  isContentTitle?: boolean;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+// The library's own backdrop, background and handle carry English accessibility labels.
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.5}
+      accessible={false}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return (
+    <View style={[style, styles.background, { backgroundColor: useAppearance().colors.surface }]} />
+  );
+}
+
+function SheetHandle(): ReactNode {
+  return <View style={[styles.handle, { backgroundColor: useAppearance().colors.outline }]} />;
+}
+
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  isContentTitle,
+  headerActions,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  useBackHandler(isOpen, onClose);
+  useRegisterSheet(isOpen);
+
+  useEffect(() => {
+    // Dismissing a modal that is not presented would block its next presentation.
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={top + TOP_GAP}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
+        >
+          <View style={styles.header}>
+            <View style={styles.title}>
+              <AppText
+                role="heading"
+                variant="title"
+                isContent={isContentTitle}
+                style={styles.titleText}
+              >
+                {title}
+              </AppText>
+            </View>
+            {headerActions}
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              color="onSurfaceVariant"
+              onPress={onClose}
+            />
+          </View>
+          <InsideSheetContext value>{children}</InsideSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopStartRadius: RADII.sheet,
+    borderTopEndRadius: RADII.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+    opacity: 0.5,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, alignItems: 'flex-start' },
+  titleText: { maxWidth: '100%' },
+});

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/common/Screen';
+
+// SEAM
+export function SourcesScreen(): ReactNode {
+  return <Screen>{null}</Screen>;
+}

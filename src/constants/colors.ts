@@ -1,0 +1,66 @@
+export const LIGHT_COLORS = {
+  background: '#FBFAF6',
+  surface: '#FFFFFF',
+  surfaceVariant: '#F1EFE7',
+  onSurface: '#17201D',
+  onSurfaceVariant: '#59655F',
+  outline: '#77827C',
+  outlineVariant: '#E3E1D8',
+  primary: '#0B6B53',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#DCEFE7',
+  onPrimaryContainer: '#06382C',
+  scripture: '#85610F',
+  scriptureBackground: '#FBF5E4',
+  scriptureOutline: '#E9DBB2',
+  error: '#B3261E',
+  onError: '#FFFFFF',
+  errorContainer: '#FBE9E7',
+  onErrorContainer: '#5F1410',
+  inverseSurface: '#212B27',
+  inverseOnSurface: '#E8EEEB',
+  inversePrimary: '#6FD3B2',
+  ripple: '#17201D1F',
+  scrim: '#00000080',
+  shadow: '#0000001A',
+};
+
+export type ColorToken = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorToken, string>;
+
+export const DARK_COLORS: Colors = {
+  background: '#0E1412',
+  surface: '#171F1C',
+  surfaceVariant: '#212B27',
+  onSurface: '#E8EEEB',
+  onSurfaceVariant: '#A2B0A9',
+  outline: '#7D8B84',
+  outlineVariant: '#2B3632',
+  primary: '#6FD3B2',
+  onPrimary: '#00382A',
+  primaryContainer: '#12483A',
+  onPrimaryContainer: '#D3F3E7',
+  scripture: '#E2C073',
+  scriptureBackground: '#212219',
+  scriptureOutline: '#403B26',
+  error: '#F2B8B5',
+  onError: '#5F1410',
+  errorContainer: '#3A1D1B',
+  onErrorContainer: '#F9DEDC',
+  inverseSurface: '#E8EEEB',
+  inverseOnSurface: '#17201D',
+  inversePrimary: '#0B6B53',
+  ripple: '#E8EEEB1F',
+  scrim: '#00000080',
+  shadow: '#0000001A',
+};
+
+/** The icon, the splash screen and the Welcome header, in both themes. */
+export const BRAND_COLORS = {
+  gradientStart: '#0B6B53',
+  gradientEnd: '#06382C',
+  gold: '#E2C073',
+  onBrand: '#FFFFFF',
+  onBrandVariant: '#D3F3E7',
+  control: '#06382C66',
+};

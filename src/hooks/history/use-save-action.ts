@@ -1,0 +1,8 @@
+import type { Message } from '@contracts/messages';
+
+import type { AnswerAction } from '../chat/answer-action';
+
+// SEAM
+export function useSaveAction(_answer: Message): AnswerAction | null {
+  return null;
+}

@@ -1,0 +1,15 @@
+import { useStore } from 'zustand';
+
+import { type AccessLevel, getAccessLevel } from '@/services/auth/access-level';
+import type { Account } from '@contracts/account';
+
+import { useRuntime } from './use-runtime';
+
+/** Returns null while signed out, including the render in which a screen is being removed. */
+export function useAccount(): Account | null {
+  return useStore(useRuntime().session.store, ({ session }) => session?.account ?? null);
+}
+
+export function useAccessLevel(): AccessLevel {
+  return useStore(useRuntime().session.store, ({ session }) => getAccessLevel(session));
+}

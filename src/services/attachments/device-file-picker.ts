@@ -1,0 +1,4 @@
+import type { FilePicker } from './file-picker';
+
+// SEAM
+export const deviceFilePicker: FilePicker = {};

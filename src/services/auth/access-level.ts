@@ -1,0 +1,17 @@
+import type { Session } from '@/storage/session-repository';
+import { CONSENT_TYPES, getConsentStatus } from '@contracts/consents';
+
+/** `full` includes a withdrawn AI consent: history stays available and only asking is blocked. */
+export type AccessLevel = 'signedOut' | 'consentRequired' | 'limited' | 'full';
+
+export function getAccessLevel(session: Session | null): AccessLevel {
+  if (!session) return 'signedOut';
+  const { consents } = session.account;
+  const legalStatuses = [
+    getConsentStatus(consents, 'terms'),
+    getConsentStatus(consents, 'privacy'),
+  ];
+  if (legalStatuses.includes('withdrawn')) return 'limited';
+  if (CONSENT_TYPES.every((type) => getConsentStatus(consents, type) !== 'missing')) return 'full';
+  return session.hasDeclinedConsent ? 'limited' : 'consentRequired';
+}

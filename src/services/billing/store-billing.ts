@@ -1,0 +1,6 @@
+import type { BillingService } from './billing-service';
+
+// SEAM
+export function createStoreBilling(): BillingService {
+  return {};
+}

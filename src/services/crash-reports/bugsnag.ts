@@ -1,0 +1,6 @@
+import type { CrashReporter } from './crash-reporter';
+
+// SEAM
+export function startBugsnag(_apiKey: string): CrashReporter {
+  return { reportError: () => {} };
+}

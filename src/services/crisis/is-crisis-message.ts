@@ -1,0 +1,4 @@
+// SEAM
+export function isCrisisMessage(_text: string): boolean {
+  return false;
+}

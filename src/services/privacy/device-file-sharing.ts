@@ -1,0 +1,4 @@
+import type { FileSharing } from './file-sharing';
+
+// SEAM
+export const deviceFileSharing: FileSharing = {};

@@ -1,0 +1,2 @@
+// SEAM
+export type VoiceServices = object;
