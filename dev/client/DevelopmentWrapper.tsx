@@ -1,0 +1,19 @@
+import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
+
+import { DevelopmentCheckout } from './billing/DevelopmentCheckout';
+import { BrowserFrame } from './BrowserFrame';
+import { IS_BROWSER } from './development-host';
+import { DevelopmentSignIn } from './identity/DevelopmentSignIn';
+
+const Frame = IS_BROWSER ? BrowserFrame : Fragment;
+
+/** Adds the stand-ins for the screens that an identity provider and a store would show. */
+export function DevelopmentWrapper({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Frame>
+      {children}
+      <DevelopmentSignIn />
+      <DevelopmentCheckout />
+    </Frame>
+  );
+}

@@ -1,0 +1,48 @@
+import { fetch } from 'expo/fetch';
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
+
+import type { AppServices } from '@/services/app-services';
+import { createFirebaseAuthService, initializePersistentAuth } from '@/services/auth/firebase-auth';
+import { createNetInfoMonitor } from '@/services/device/connectivity';
+import { applyNativeDirection } from '@/services/device/layout-direction';
+import { shareNativeText } from '@/services/device/share-text';
+
+import { getFunctionsBaseUrl, PORTS, PROJECT_ID } from '../addresses';
+import { developmentFilePicker } from './attachments/development-file-picker';
+import { createFakeBilling } from './billing/fake-billing';
+import { browserConnectivityMonitor, shareBrowserText } from './browser-services';
+import { DEVELOPMENT_HOST, IS_BROWSER } from './development-host';
+import { developmentIdentity } from './identity/development-identity';
+import { developmentFileSharing } from './privacy/development-file-sharing';
+import { createDevelopmentVoiceServices } from './voice/development-voice-services';
+
+export function createDevelopmentServices(): AppServices {
+  const firebaseApp = initializeApp({ apiKey: 'development', projectId: PROJECT_ID });
+  const firebaseAuth = IS_BROWSER
+    ? initializeAuth(firebaseApp, { persistence: browserLocalPersistence })
+    : initializePersistentAuth(firebaseApp);
+  const firestore = getFirestore(firebaseApp);
+  connectAuthEmulator(firebaseAuth, `http://${DEVELOPMENT_HOST}:${PORTS.auth}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(firestore, DEVELOPMENT_HOST, PORTS.firestore);
+
+  return {
+    functionsBaseUrl: getFunctionsBaseUrl(DEVELOPMENT_HOST),
+    fetch,
+    auth: createFirebaseAuthService(firebaseAuth),
+    firestore,
+    identity: developmentIdentity,
+    billing: createFakeBilling(),
+    crashReporter: { reportError: console.error },
+    connectivityMonitor: IS_BROWSER ? browserConnectivityMonitor : createNetInfoMonitor(),
+    filePicker: developmentFilePicker,
+    fileSharing: developmentFileSharing,
+    voice: createDevelopmentVoiceServices(),
+    shareText: IS_BROWSER ? shareBrowserText : shareNativeText,
+    // In a browser, BrowserFrame applies the direction without a reload.
+    applyDirection: IS_BROWSER ? () => Promise.resolve() : applyNativeDirection,
+  };
+}

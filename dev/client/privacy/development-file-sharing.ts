@@ -1,0 +1,4 @@
+import type { FileSharing } from '@/services/privacy/file-sharing';
+
+// SEAM
+export const developmentFileSharing: FileSharing = {};

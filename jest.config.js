@@ -1,0 +1,36 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'marked',
+  'github-slugger',
+  '@jsamr',
+  'firebase',
+  '@firebase',
+  '@formatjs',
+  '@gorhom',
+  '@shopify/flash-list',
+];
+
+function createProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev/client'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/unit/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@contracts/(.*)$': '<rootDir>/contracts/$1',
+    },
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = { testTimeout: 60_000, projects: ['ios', 'android'].map(createProject) };
