@@ -64,7 +64,7 @@ export function createFunctions(
       await handleApiRequest(dependencies, request, response);
     }),
     uploadAttachment: defineHttpFunction(
-      { memory: '2GiB', concurrency: 2, timeoutSeconds: 300 },
+      { memory: '2GiB', concurrency: 1, timeoutSeconds: 300 },
       async (request, response) => {
         const { uploadAttachment } = await import('./attachments/upload-attachment');
         await uploadAttachment(dependencies, request, response);

@@ -21,6 +21,8 @@ const settingsSchema = z.object({
     .catch(1),
   /** Null follows the device language. */
   uiLanguage: uiLanguageSchema.nullable().catch(null),
+  /** Null follows the UI language. */
+  dictationLanguage: uiLanguageSchema.nullable().catch(null),
   voiceId: z.string().nullable().catch(null),
   /** Null shows the main views. */
   school: schoolSchema.nullable().catch(null),
