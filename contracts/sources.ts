@@ -86,3 +86,39 @@ export const sourceSchema = z.discriminatedUnion('kind', [
   fileSourceSchema,
 ]);
 export type Source = z.infer<typeof sourceSchema>;
+export type LibrarySource = Exclude<Source, FileSource>;
+
+const schoolReferenceSchema = z.object({
+  school: schoolSchema,
+  /** The school's position or definition in more detail, in the language of the source. */
+  note: z.string().nullable(),
+  works: z.array(
+    z.object({
+      title: z.string(),
+      author: z.string(),
+      volume: z.int().nullable(),
+      page: z.int().nullable(),
+    }),
+  ),
+});
+
+/** What the corpus holds about a source beyond the text of its block. */
+export const sourceDetailsSchema = z.object({
+  footnotes: translationSchema.nullable(),
+  /** A verse's tafsir, a hadith's explanation or a note on a supplication. */
+  commentary: translationSchema.extend({ attribution: z.string() }).nullable(),
+  schoolReferences: z.array(schoolReferenceSchema),
+});
+export type SourceDetails = z.infer<typeof sourceDetailsSchema>;
+
+export const editionSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['quran', 'translation', 'tafsir', 'hadith', 'dua', 'fiqh']),
+  language: languageCodeSchema,
+  title: z.string(),
+  version: z.string().nullable(),
+  publisher: z.string(),
+  url: z.string().nullable(),
+  entryCount: z.int(),
+});
+export type Edition = z.infer<typeof editionSchema>;
