@@ -1,0 +1,39 @@
+import type { UiLanguage } from '@contracts/languages';
+
+/**
+ * Light stemmers for normalized words. Each pattern is removed in turn; a lookaround keeps the
+ * stem from becoming too short.
+ */
+const AFFIX_PATTERNS: Record<UiLanguage, RegExp[]> = {
+  en: [
+    /(?<=..[^isu])s$/,
+    /(?<=[aeiouy].+)(?<=...)(ing|ed)$/,
+    /(?<=...)(ie|[eiy])$/,
+    /(?<=..(.))\1$/,
+  ],
+  de: [/(?<=...)(ern|e[mnrs]|[es])$/, /(?<=....)(en|er|st)$/],
+  fr: [/(?<=...)[sx]$/, /(?<=....)(ement|ation|ent|e[erz]|e)$/],
+  tr: [/(?<=...)l[ae]r.*$/, /(?<=.{5}).+$/, /(?<=....)[aeiu]$/],
+  bs: [/(?<=...)(ovima|[ai]ma|ov[aei]|[eiou]m|[eo]g|oj|ih|[aei]ti|[aeiou])$/, /(?<=.{6}).+$/],
+  id: [
+    /(?<=....)(kah|lah|pun)$/,
+    /(?<=...)(nya|ku|mu)$/,
+    /^(di|ter|ber|ke|[mp]e(ng|ny|[mnr])?)(?=....)/,
+    /(?<=....)(kan|an|i)$/,
+  ],
+  ar: [
+    /^[وف]?(ال|[بك]ال|لل)(?=..)(?!ه$)|^و(?=....)/,
+    /(?<=...)(هما|كما|ها|هم|هن|كم|نا)$/,
+    /(?<=...)(ات|ون|ين|وا|يه)$|(?<=..)[هي]$|(?<=...)ا$/,
+  ],
+  ur: [/(?<=...)(ياں|يون|ين|ون|ات|ن[اي]|ت[اي]|[اهي])$/],
+  fa: [/^ن?مي(?=...)/, /(?<=...)(هايي|هاي|ها|ترين|شان|تان|ان|ات|يي|ي)$/],
+  bn: [/(?<=...)(গুলোর|গুলো|দেরকে|দের|সমূহ|য়ের|ের|েরা|রা|কে|তে|টি|টা|য়|ে)$|(?<=...[ািীুো])র$/],
+};
+
+export function stemWord(normalizedWord: string, language: UiLanguage): string {
+  return AFFIX_PATTERNS[language].reduce(
+    (stem, pattern) => stem.replace(pattern, ''),
+    normalizedWord,
+  );
+}
