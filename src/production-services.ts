@@ -11,6 +11,7 @@ import { startBugsnag } from '@/services/crash-reports/bugsnag';
 import { createNetInfoMonitor } from '@/services/device/connectivity';
 import { applyNativeDirection } from '@/services/device/layout-direction';
 import { shareNativeText } from '@/services/device/share-text';
+import { createFirestoreHistory } from '@/services/history/firestore-history';
 import { deviceFileSharing } from '@/services/privacy/device-file-sharing';
 import { createNativeVoiceServices } from '@/services/voice/native-voice-services';
 
@@ -27,12 +28,14 @@ export function createProductionServices(): AppServices {
     projectId: config.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   });
   const firebaseAuth = initializePersistentAuth(firebaseApp);
+  const firestore = getFirestore(firebaseApp);
 
   return {
     functionsBaseUrl,
     fetch,
     auth: createFirebaseAuthService(firebaseAuth),
-    firestore: getFirestore(firebaseApp),
+    firestore,
+    remoteHistory: createFirestoreHistory(firestore),
     identity: createBrowserIdentity(),
     billing: createStoreBilling(),
     crashReporter,

@@ -8,6 +8,7 @@ import { createFirebaseAuthService, initializePersistentAuth } from '@/services/
 import { createNetInfoMonitor } from '@/services/device/connectivity';
 import { applyNativeDirection } from '@/services/device/layout-direction';
 import { shareNativeText } from '@/services/device/share-text';
+import { createFirestoreHistory } from '@/services/history/firestore-history';
 
 import { getFunctionsBaseUrl, PORTS, PROJECT_ID } from '../addresses';
 import { developmentFilePicker } from './attachments/development-file-picker';
@@ -34,6 +35,7 @@ export function createDevelopmentServices(): AppServices {
     fetch,
     auth: createFirebaseAuthService(firebaseAuth),
     firestore,
+    remoteHistory: createFirestoreHistory(firestore),
     identity: developmentIdentity,
     billing: createFakeBilling(),
     crashReporter: { reportError: console.error },

@@ -41,7 +41,11 @@ export async function prepareBackend({
     {
       name: 'fakes',
       command: 'tsx dev/servers/index.ts',
-      env: OFFLINE_ENVIRONMENT,
+      // The Firebase CLI replaces its data directory on export, so the store's file lies beside it.
+      env: {
+        ...OFFLINE_ENVIRONMENT,
+        ...(dataDirectory && { FAKE_STORE_DATA_PATH: `${dataDirectory}-store.json` }),
+      },
       ports: [PORTS.fakeServices],
     },
     {

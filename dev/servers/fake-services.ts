@@ -20,11 +20,12 @@ export interface FakeServices {
 export function createFakeServices(
   getCurrentTime: () => Date,
   modelTiming: ModelTiming,
+  storeDataPath?: string,
 ): FakeServices {
   const model = createFakeModel(modelTiming);
   const mediaModel = createFakeMediaModel();
   const identity = createFakeIdentityProviders(getCurrentTime);
-  const store = createFakeStore(getCurrentTime);
+  const store = createFakeStore(getCurrentTime, storeDataPath);
 
   const app = express();
   app.use('/model', model.router);

@@ -74,6 +74,7 @@ export const MAX_BAR_FONT_SCALE = 1.2;
 export const SCRIPTURE_TYPE = {
   fontFamily: 'AmiriQuran_400Regular',
   fontSize: 24,
+  compactFontSize: 20,
   lineHeight: 2.3,
   verticalPadding: 0.25,
 } as const;

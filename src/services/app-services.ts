@@ -9,6 +9,7 @@ import type { IdentityService } from './auth/identity-service';
 import type { BillingService } from './billing/billing-service';
 import type { CrashReporter } from './crash-reports/crash-reporter';
 import type { ConnectivityMonitor } from './device/connectivity';
+import type { RemoteHistory } from './history/remote-history';
 import type { FileSharing } from './privacy/file-sharing';
 import type { VoiceServices } from './voice/voice-services';
 
@@ -18,6 +19,7 @@ export interface AppServices {
   fetch: Fetch;
   auth: AuthService;
   firestore: Firestore;
+  remoteHistory: RemoteHistory;
   identity: IdentityService;
   billing: BillingService;
   crashReporter: CrashReporter;

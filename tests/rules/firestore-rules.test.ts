@@ -35,15 +35,16 @@ const OWNER_READABLE_PATHS = [
 const SERVER_ONLY_PATHS = [
   ...[
     'attachments/id',
-    'attachments/id/chunks/id',
-    'exports/id/parts/id',
+    'attachments/id/attachmentSegments/id',
+    'exports/id/exportParts/id',
     'leases/chat',
     'rateLimits/id',
     'requests/id',
   ].map((path) => `${USER}/${path}`),
   ...[
     'feedback',
-    'providerTokens',
+    'identities',
+    'releasedSubscriptions',
     'reports',
     'signInAttempts',
     'storeSubscriptions',

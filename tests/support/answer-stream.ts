@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 
 import { EventSourceParserStream } from 'eventsource-parser/stream';
@@ -24,6 +25,7 @@ export function buildChatRequest(overrides: Partial<ChatRequest> = {}) {
 
 /** Reads the server-sent events of an admitted request on demand. */
 export function readAnswerStream(response: Response, request: ReturnType<typeof buildChatRequest>) {
+  assert(response.body);
   const reader = response.body
     .pipeThrough(new TextDecoderStream())
     .pipeThrough(new EventSourceParserStream())
@@ -33,8 +35,9 @@ export function readAnswerStream(response: Response, request: ReturnType<typeof 
   /** Reads up to the next event of `type`; without `type`, to the end of the stream. */
   async function readUntil(type?: ChatEvent['type']) {
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-      events.push(chatEventSchema.parse(JSON.parse(chunk.value.data)));
-      if (events.at(-1).type === type) return;
+      const event = chatEventSchema.parse(JSON.parse(chunk.value.data));
+      events.push(event);
+      if (event.type === type) return;
     }
   }
 
@@ -42,14 +45,15 @@ export function readAnswerStream(response: Response, request: ReturnType<typeof 
     await readUntil();
     const start = events.find((event) => event.type === 'start');
     const end = events.find((event) => event.type === 'end');
-    const contentEvents = events.filter(({ type }) =>
-      ['source', 'delta', 'followUps'].includes(type),
+    const contentEvents = events.filter(
+      (event) => event.type === 'source' || event.type === 'delta' || event.type === 'followUps',
     );
-    const answer: Message = {
-      ...contentEvents.reduce(applyContentEvent, start?.answer),
+    const streamedAnswer = start && contentEvents.reduce(applyContentEvent, start.answer);
+    const answer = {
+      ...streamedAnswer,
       status: end?.status,
       creditsCharged: end?.creditsCharged,
-    };
+    } as Message;
     return { request, events, answer, end };
   }
 

@@ -17,6 +17,7 @@ import { buildAccount } from '../support/builders';
 import { createMockBilling } from './mocks/billing';
 import { createMockFilePicker } from './mocks/file-picker';
 import { createMockFileSharing } from './mocks/file-sharing';
+import { createMockRemoteHistory } from './mocks/remote-history';
 import { createMockVoiceServices } from './mocks/voice';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/addresses';
 
@@ -64,6 +65,7 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
       subscribeToSignOut: jest.fn(),
     },
     firestore,
+    remoteHistory: createMockRemoteHistory(),
     identity: {
       requestCredential: jest.fn().mockResolvedValue({ type: 'customToken', customToken: 'token' }),
     },

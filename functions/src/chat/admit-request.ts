@@ -107,6 +107,7 @@ export async function admitRequest(
   batch.update(refs.lease, lease, { lastUpdateTime: state.leaseUpdateTime });
   batch.create(refs.requests.doc(request.requestId), createRequestRecord(now));
   if (conversation) writeExchange(batch, context, state, conversation, exchange);
+  attachments?.markSent(batch);
   try {
     await batch.commit();
   } catch (error) {

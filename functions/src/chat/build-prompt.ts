@@ -2,6 +2,7 @@ import type { ModelMessage } from 'ai';
 
 import { replaceTags } from '@contracts/answer-tags';
 import type { EarlierMessage } from '@contracts/chat';
+import { isCrisisMessage } from '@contracts/crisis/is-crisis-message';
 import { languageCodeSchema } from '@contracts/languages';
 import type { Source } from '@contracts/sources';
 
@@ -12,6 +13,7 @@ import { formatInstructions, formatPassages } from './system-prompt';
 import type { Corpus } from '../corpus/corpus';
 import { detectLanguage } from '../language/detect-language';
 import { countTokens } from '../models/count-tokens';
+import { getCrisisPassages } from '../moderation/crisis-passages';
 import { retrievePassages } from '../retrieval/retrieve-passages';
 
 export interface AnswerPrompt {
@@ -23,6 +25,7 @@ export interface AnswerPrompt {
   sources: Source[];
   /** The prompt's text without the files that are charged separately. */
   chargedInputText: string;
+  chargedImageTokens: number;
   hasSeparatelyChargedInput: boolean;
 }
 
@@ -61,18 +64,26 @@ export function buildPrompt(
     isSpoken,
     hasAttachments: attachments !== null,
   });
-  const passages = retrievePassages(corpus, {
-    question,
-    previousQuestion: earlierMessages.findLast(({ role }) => role === 'user')?.text ?? null,
-    language,
-    searchTerms: rewrite.searchTerms,
-    verseReferences: rewrite.verseReferences,
-    tokenBudget: TOKEN_BUDGETS.base - TOKEN_BUDGETS.output - countTokens(instructions),
-  });
+  // A search for the words of a crisis message would retrieve texts on punishment.
+  const passages = isCrisisMessage(question)
+    ? getCrisisPassages(corpus, language)
+    : retrievePassages(corpus, {
+        question,
+        previousQuestion: earlierMessages.findLast(({ role }) => role === 'user')?.text ?? null,
+        language,
+        searchTerms: rewrite.searchTerms,
+        verseReferences: rewrite.verseReferences,
+        tokenBudget: TOKEN_BUDGETS.base - TOKEN_BUDGETS.output - countTokens(instructions),
+      });
 
   const system = `${instructions}\n${formatPassages(passages)}`;
   const history = selectHistory(earlierMessages);
-  const { fullContentParts = [], excerptParts = [], sources: fileSources = [] } = attachments ?? {};
+  const {
+    fullContentParts = [],
+    excerptParts = [],
+    excerptImageTokens = 0,
+    sources: fileSources = [],
+  } = attachments?.createPromptContent({ question, searchTerms: rewrite.searchTerms }) ?? {};
   const excerptTexts = excerptParts.flatMap((part) => (part.type === 'text' ? [part.text] : []));
   return {
     system,
@@ -89,6 +100,7 @@ export function buildPrompt(
     chargedInputText: [system, ...history.map(({ text }) => text), ...excerptTexts, question].join(
       '\n',
     ),
+    chargedImageTokens: excerptImageTokens,
     hasSeparatelyChargedInput: fullContentParts.length > 0,
   };
 }

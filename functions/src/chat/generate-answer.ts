@@ -34,7 +34,8 @@ function getUsage(
     ? undefined
     : finish?.totalUsage.inputTokens;
   return {
-    inputTokens: reportedInputTokens ?? countTokens(prompt.chargedInputText),
+    inputTokens:
+      reportedInputTokens ?? countTokens(prompt.chargedInputText) + prompt.chargedImageTokens,
     outputTokens: finish?.totalUsage.outputTokens ?? countTokens(outputText),
   };
 }

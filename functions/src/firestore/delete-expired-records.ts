@@ -9,6 +9,7 @@ export const EXPIRING_COLLECTIONS = [
   'attachments',
   'exports',
   'rateLimits',
+  'releasedSubscriptions',
   'requests',
   'signInAttempts',
 ];

@@ -33,7 +33,10 @@ export function advanceRateWindow(
   return { ...window, requestCount: window.requestCount + 1 };
 }
 
-export async function enforceRateLimit(context: UserContext, limit: RateLimit): Promise<void> {
+export async function enforceRateLimit(
+  context: Pick<UserContext, 'firestore' | 'refs' | 'getCurrentTime'>,
+  limit: RateLimit,
+): Promise<void> {
   const windowRef = context.refs.rateLimits.doc(limit.name);
   await runAccountTransaction(context, async (transaction) => {
     const snapshot = await transaction.get(windowRef);

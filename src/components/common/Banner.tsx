@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/layout';
 import { useAppearance } from '@/hooks/use-appearance';
+import { getLanguageDirection } from '@contracts/languages';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -13,20 +14,23 @@ interface BannerProps {
   icon: IconName;
   message: string;
   tone?: Tone;
+  /** The message's language, if it may differ from the UI's. */
+  language?: string;
 }
 
-export function Banner({ icon, message, tone = 'neutral' }: BannerProps): ReactNode {
+export function Banner({ icon, message, tone = 'neutral', language }: BannerProps): ReactNode {
   const { colors } = useAppearance();
   const { content, background } = TONE_COLORS[tone];
+  const direction = language ? getLanguageDirection(language) : undefined;
   return (
     <View
       accessible
       role="status"
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, { backgroundColor: colors[background], direction }]}
     >
       <AppIcon name={icon} size={18} color={content} />
-      <AppText variant="secondary" color={content} style={styles.message}>
+      <AppText variant="secondary" color={content} language={language} style={styles.message}>
         {message}
       </AppText>
     </View>

@@ -13,9 +13,9 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
       <Section>
-        {items.map((item) => (
+        {items.map((item, index) => (
           <ListRow
-            key={item.title}
+            key={index}
             trailing={null}
             {...item}
             onPress={() => {

@@ -12,6 +12,8 @@ import { ScreenFrame } from './ScreenFrame';
 
 interface ScreenProps {
   title?: string;
+  /** The title is content, not a UI string. */
+  isContentTitle?: boolean;
   navigation?: 'back' | 'close' | 'none';
   headerActions?: ReactNode;
   /** Stays visible below the content and above the keyboard. */
@@ -23,6 +25,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  isContentTitle,
   navigation = 'back',
   headerActions,
   footer,
@@ -48,6 +51,8 @@ export function Screen({
               <AppText
                 role="heading"
                 variant="subheading"
+                isContent={isContentTitle}
+                style={styles.titleText}
                 numberOfLines={2}
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
@@ -84,7 +89,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   headerWithoutButton: { paddingStart: SPACING.xl },
-  title: { flex: 1 },
+  title: { flex: 1, alignItems: 'flex-start' },
+  titleText: { maxWidth: '100%' },
   scrollContent: {
     ...CONTENT_COLUMN,
     flexGrow: 1,

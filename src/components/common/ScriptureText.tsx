@@ -12,14 +12,20 @@ const MAX_SCALE = 2;
 
 interface ScriptureTextProps {
   color?: ColorToken;
+  /** A smaller size, for long texts such as hadith. */
+  isCompact?: boolean;
   children: ReactNode;
 }
 
 /** Arabic in the Mushaf font. It follows the Arabic font size setting, not the text size. */
-export function ScriptureText({ color = 'onSurface', children }: ScriptureTextProps): ReactNode {
+export function ScriptureText({
+  color = 'onSurface',
+  isCompact,
+  children,
+}: ScriptureTextProps): ReactNode {
   const { colors } = useAppearance();
   const arabicFontScale = useSettings((settings) => settings.arabicFontScale);
-  const fontSize = SCRIPTURE_TYPE.fontSize * arabicFontScale;
+  const fontSize = SCRIPTURE_TYPE[isCompact ? 'compactFontSize' : 'fontSize'] * arabicFontScale;
   return (
     <Text
       testID="scripture-text"

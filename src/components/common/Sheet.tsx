@@ -1,22 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/layout';
-import { useAppearance } from '@/hooks/use-appearance';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useRegisterSheet } from '@/hooks/use-open-sheets';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetBackdrop, SheetBackground, SheetFooter, SheetHandle } from './SheetParts';
 
 export const InsideSheetContext = createContext(false);
 
@@ -28,34 +22,11 @@ export interface SheetProps {
   title: string;
   /** The title is content, not a UI string. */
   isContentTitle?: boolean;
+  subtitle?: string;
   headerActions?: ReactNode;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
-}
-
-// The library's own backdrop, background and handle carry English accessibility labels.
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.5}
-      accessible={false}
-      accessibilityLabel={t('common.dismiss')}
-      accessibilityHint=""
-    />
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return (
-    <View style={[style, styles.background, { backgroundColor: useAppearance().colors.surface }]} />
-  );
-}
-
-function SheetHandle(): ReactNode {
-  return <View style={[styles.handle, { backgroundColor: useAppearance().colors.outline }]} />;
 }
 
 export function Sheet({
@@ -63,7 +34,9 @@ export function Sheet({
   onClose,
   title,
   isContentTitle,
+  subtitle,
   headerActions,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
@@ -102,15 +75,20 @@ export function Sheet({
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      footerComponent={
+        footer ? (props) => <SheetFooter {...props}>{footer}</SheetFooter> : undefined
+      }
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        enableFooterMarginAdjustment={Boolean(footer)}
+        keyboardShouldPersistTaps="handled"
+      >
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
+          style={[styles.content, { paddingBottom: footer ? 0 : bottom + SPACING.lg }]}
         >
           <View style={styles.header}>
             <View style={styles.title}>
@@ -122,6 +100,11 @@ export function Sheet({
               >
                 {title}
               </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="secondary" color="onSurfaceVariant" style={styles.titleText}>
+                  {subtitle}
+                </AppText>
+              )}
             </View>
             {headerActions}
             <IconButton
@@ -139,19 +122,6 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderTopStartRadius: RADII.sheet,
-    borderTopEndRadius: RADII.sheet,
-    pointerEvents: 'none',
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginVertical: SPACING.sm,
-    borderRadius: RADII.pill,
-    opacity: 0.5,
-  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, alignItems: 'flex-start' },

@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 
-import { isCrisisMessage } from '@/services/crisis/is-crisis-message';
+import { isCrisisMessage } from '@contracts/crisis/is-crisis-message';
 import { type ErrorCode, getErrorCode } from '@contracts/errors';
 
 import { playLightHaptic } from '../haptics';

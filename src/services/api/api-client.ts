@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Endpoint } from '@contracts/endpoint';
 import { AppError, errorResponseSchema } from '@contracts/errors';
 
-import type { AppServices } from '../app-services';
+import type { AuthService } from '../auth/auth-service';
 
 const ENDPOINT_TIMEOUT_MS = 30_000;
 
@@ -35,7 +35,7 @@ function throwNetworkError(): never {
 }
 
 /** A body that is not JSON was cut off, or comes from a gateway or a captive portal. */
-function readJson(response: FetchResponse): Promise<unknown> {
+export function readJson(response: FetchResponse): Promise<unknown> {
   return response.text().then(JSON.parse).catch(throwNetworkError);
 }
 
@@ -44,8 +44,14 @@ async function readError(response: FetchResponse): Promise<AppError> {
   return new AppError(code, `Request failed with status ${response.status} and code ${code}`);
 }
 
+interface ApiConnection {
+  fetch: Fetch;
+  auth: Pick<AuthService, 'getIdToken' | 'signOut'>;
+  functionsBaseUrl: string;
+}
+
 export function createApiClient(
-  { fetch, auth, functionsBaseUrl }: Pick<AppServices, 'fetch' | 'auth' | 'functionsBaseUrl'>,
+  { fetch, auth, functionsBaseUrl }: ApiConnection,
   isOffline: () => boolean,
 ): ApiClient {
   async function postWithToken(

@@ -72,6 +72,7 @@ export function createAppDriver(
     stopButton,
     lastAnswer: page.getByTestId('answer').last(),
     getButton: (name: string) => page.getByRole('button', { name, exact: true }),
+    openDrawer: () => page.getByRole('button', { name: t('history.openMenu') }).click(),
     createUser: (options?: TestUserOptions) => createTestUser(backend, options),
     openSignedOut: (options: LaunchOptions = {}) => launchApp(options, {}),
     openAsUser,

@@ -46,7 +46,13 @@ function SendButton({ isDraftValid }: { isDraftValid: boolean }): ReactNode {
   );
 }
 
-export function Composer({ hasMessages }: { hasMessages: boolean }): ReactNode {
+interface ComposerProps {
+  hasMessages: boolean;
+  /** Without consent only the field remains, so that a crisis message still gets the help card. */
+  mayAsk: boolean;
+}
+
+export function Composer({ hasMessages, mayAsk }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const [draft, setDraft] = useDraft();
@@ -80,10 +86,14 @@ export function Composer({ hasMessages }: { hasMessages: boolean }): ReactNode {
         </View>
       )}
       <View style={styles.toolbar}>
-        <AttachButton />
-        <View style={styles.spacer} />
-        <DictationButton />
-        <SendButton isDraftValid={questionLength > 0 && !isTooLong} />
+        {mayAsk && (
+          <>
+            <AttachButton />
+            <View style={styles.spacer} />
+            <DictationButton />
+            <SendButton isDraftValid={questionLength > 0 && !isTooLong} />
+          </>
+        )}
       </View>
     </View>
   );

@@ -12,14 +12,15 @@ import { hasAllConsents } from '@contracts/consents';
 
 import { Composer } from './Composer';
 
-/** Everything below the messages: the help card, the composer or its replacement, and the disclaimer. */
+/** Everything below the messages: the help card, the consent card, the composer and the disclaimer. */
 export function ComposerArea({ hasMessages }: { hasMessages: boolean }): ReactNode {
   const { t } = useTranslation();
   const mayAsk = hasAllConsents(useAccount()?.consents ?? []);
   return (
     <View style={styles.area}>
       <CrisisHelpCard />
-      {mayAsk ? <Composer hasMessages={hasMessages} /> : <AiConsentCard />}
+      {!mayAsk && <AiConsentCard />}
+      <Composer hasMessages={hasMessages} mayAsk={mayAsk} />
       <AppText
         variant="caption"
         color="onSurfaceVariant"

@@ -9,8 +9,11 @@ import type { Source } from '@contracts/sources';
 import { AnswerParagraph } from './AnswerParagraph';
 import { appendPlainText, parseMarkdown, splitBlocks, splitPlainSuffix } from './parse-markdown';
 
+/** React skips a finished group as a whole, so a chunk costs about the same in a long answer. */
+const MIN_GROUP_LENGTH = 2_000;
+
 interface BlockProps {
-  block: string;
+  markdown: string;
   sources: Source[];
   language: string;
   hasCursor: boolean;
@@ -41,15 +44,31 @@ function TextBlock({
 
 // The React Compiler does not memoize the items of a list, and finished blocks must not render again.
 const Block = memo(function Block(props: BlockProps): ReactNode {
-  const { block, sources, language, onLongPress } = props;
-  const [segment, ...otherSegments] = splitAtTags(block.trim(), sources);
+  const { markdown, sources, language, onLongPress } = props;
+  const [segment, ...otherSegments] = splitAtTags(markdown.trim(), sources);
   if (!segment) return null;
   if (segment.type === 'text' || otherSegments.length > 0) {
-    return <TextBlock {...props} {...splitPlainSuffix(block)} />;
+    return <TextBlock {...props} {...splitPlainSuffix(markdown)} />;
   }
   if (segment.type === 'notice')
     return <VerificationNotice notice={segment.notice} language={language} />;
   return <SourceBlock source={segment.source} language={language} onLongPress={onLongPress} />;
+});
+
+const BlockGroup = memo(function BlockGroup({
+  markdown,
+  hasCursor,
+  ...blockProps
+}: BlockProps): ReactNode {
+  const blocks = splitBlocks(markdown);
+  return blocks.map((block, index) => (
+    <Block
+      key={index}
+      {...blockProps}
+      markdown={block}
+      hasCursor={hasCursor && index === blocks.length - 1}
+    />
+  ));
 });
 
 interface AnswerBodyProps {
@@ -61,14 +80,14 @@ export function AnswerBody({
   answer: { text, sources, language, status },
   onLongPress,
 }: AnswerBodyProps): ReactNode {
-  const blocks = splitBlocks(text);
-  return blocks.map((block, index) => (
-    <Block
+  const groups = splitBlocks(text, MIN_GROUP_LENGTH);
+  return groups.map((group, index) => (
+    <BlockGroup
       key={index}
-      block={block}
+      markdown={group}
       sources={sources}
       language={language}
-      hasCursor={status === 'streaming' && index === blocks.length - 1}
+      hasCursor={status === 'streaming' && index === groups.length - 1}
       onLongPress={onLongPress}
     />
   ));

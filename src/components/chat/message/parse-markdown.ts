@@ -16,13 +16,23 @@ export interface Paragraph {
   listMarker?: number | 'bullet';
 }
 
-const BLOCK_BOUNDARY_PATTERN = /\n\s*\n(?=\S)|\n(?=(?:[-*+]|\d+[.)]) )/;
+const BLOCK_BOUNDARY_PATTERN = /\n\s*\n(?=\S)|\n(?=(?:[-*+]|\d+[.)]) )/g;
 /** Everything up to the last markup character, and the two words that decide its meaning. */
 const MARKUP_PREFIX_PATTERN = /^(?:[^]*[*_~`[\]()<>\\|#\n])?\s*\S*\s*\S*/;
 
-/** Splits at blank lines and top-level list items. Appending text changes the last block only. */
-export function splitBlocks(markdown: string): string[] {
-  return markdown.split(BLOCK_BOUNDARY_PATTERN);
+/**
+ * Splits at blank lines and top-level list items, into parts of at least `minLength` characters.
+ * Appending text changes the last part only.
+ */
+export function splitBlocks(markdown: string, minLength = 0): string[] {
+  const pattern = new RegExp(BLOCK_BOUNDARY_PATTERN);
+  const parts: string[] = [];
+  for (let startIndex = 0; ; startIndex = pattern.lastIndex) {
+    pattern.lastIndex = startIndex + minLength;
+    const boundary = pattern.exec(markdown);
+    parts.push(markdown.slice(startIndex, boundary?.index));
+    if (!boundary) return parts;
+  }
 }
 
 /** Separates the plain words at the end of `block`, which can grow without being lexed. */
