@@ -1,0 +1,3 @@
+import { createConsoleAuth, renderConsole } from './render-console';
+
+renderConsole(createConsoleAuth());

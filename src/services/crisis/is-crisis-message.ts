@@ -1,4 +1,0 @@
-// SEAM
-export function isCrisisMessage(_text: string): boolean {
-  return false;
-}
