@@ -39,6 +39,8 @@ export function createAppRuntime(services: AppServices, storage?: KeyValueStore)
 
   core.session.subscribeToUid((uid) => {
     if (!uid) queryClient.clear();
+    // A shared export file holds every chat.
+    services.fileSharing.deleteFiles();
   });
   subscribeToSyncTriggers(core, () => {
     core.session
