@@ -33,3 +33,11 @@ export function getConsentStatus(consents: Consent[], type: ConsentType): Consen
 export function hasAllConsents(consents: Consent[]): boolean {
   return CONSENT_TYPES.every((type) => getConsentStatus(consents, type) === 'active');
 }
+
+/** Returns the consents that the user must grant to enter the app. A withdrawn AI consent only blocks asking. */
+export function getRequiredConsentTypes(consents: Consent[]): ConsentType[] {
+  return CONSENT_TYPES.filter((type) => {
+    const status = getConsentStatus(consents, type);
+    return type === 'ai_processing' ? status === 'missing' : status !== 'active';
+  });
+}

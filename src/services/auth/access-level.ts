@@ -1,5 +1,5 @@
 import type { Session } from '@/storage/session-repository';
-import { CONSENT_TYPES, getConsentStatus } from '@contracts/consents';
+import { getConsentStatus, getRequiredConsentTypes } from '@contracts/consents';
 
 /** `full` includes a withdrawn AI consent: history stays available and only asking is blocked. */
 export type AccessLevel = 'signedOut' | 'consentRequired' | 'limited' | 'full';
@@ -12,6 +12,6 @@ export function getAccessLevel(session: Session | null): AccessLevel {
     getConsentStatus(consents, 'privacy'),
   ];
   if (legalStatuses.includes('withdrawn')) return 'limited';
-  if (CONSENT_TYPES.every((type) => getConsentStatus(consents, type) !== 'missing')) return 'full';
+  if (getRequiredConsentTypes(consents).length === 0) return 'full';
   return session.hasDeclinedConsent ? 'limited' : 'consentRequired';
 }

@@ -1,6 +1,4 @@
-export type SignInCredential =
-  | { type: 'idToken'; providerId: 'apple.com' | 'google.com'; idToken: string; rawNonce?: string }
-  | { type: 'customToken'; customToken: string };
+import type { SignInCredential } from '@contracts/sign-in';
 
 /** The Firebase session. */
 export interface AuthService {

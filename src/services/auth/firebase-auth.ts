@@ -13,8 +13,9 @@ import {
 
 import { deviceStore } from '@/storage/key-value-store';
 import { AppError, type ErrorCode } from '@contracts/errors';
+import type { SignInCredential } from '@contracts/sign-in';
 
-import type { AuthService, SignInCredential } from './auth-service';
+import type { AuthService } from './auth-service';
 
 declare module 'firebase/auth' {
   /** Exported by the React Native build, but missing from the default typings. */

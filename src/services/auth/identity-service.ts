@@ -1,6 +1,6 @@
 import type { IdentityProvider } from '@contracts/account';
+import type { SignInCredential } from '@contracts/sign-in';
 
-import type { SignInCredential } from './auth-service';
 import type { ApiClient } from '../api/api-client';
 
 export interface IdentityService {

@@ -1,4 +1,14 @@
-// SEAM
 export function createMockFileSharing() {
-  return {};
+  const sharedFiles: { fileName: string; text: string }[] = [];
+  return {
+    sharedFiles,
+    deleteFiles: jest.fn(),
+    createJsonFile(fileName: string) {
+      let text = '';
+      return {
+        appendText: (part: string) => void (text += part),
+        shareFile: async () => void sharedFiles.push({ fileName, text }),
+      };
+    },
+  };
 }

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { SPACING } from '@/constants/layout';
+
+interface NoticeCardProps extends ListRowProps {
+  actions: ButtonProps[];
+}
+
+/** A card that explains the account's state and offers the next steps. */
+export function NoticeCard({ actions, ...rowProps }: NoticeCardProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <ListRow {...rowProps} />
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Button key={action.label} isCompact style={styles.action} {...action} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/common/Banner';
+import { useIsOffline } from '@/hooks/use-is-offline';
+
+/** Says, while the device is offline, that the screen's action needs a connection. */
+export function OfflineNotice(): ReactNode {
+  const { t } = useTranslation();
+  if (!useIsOffline()) return null;
+  return <Banner icon="cloud-off-outline" message={t('errors.network_unavailable')} />;
+}
