@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { replaceTags } from './answer-tags';
+import { defineEndpoint, emptyBodySchema } from './endpoint';
 import { stripMarkdown } from './strip-markdown';
 
 export const MAX_TITLE_LENGTH = 80;
@@ -22,8 +23,26 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** A conversation title or a project name as the user typed it. It needs one visible character. */
+export const titleSchema = z
+  .string()
+  .overwrite(collapseWhitespace)
+  .regex(/[^\s\u200B-\u200F\u2060-\u2069]/)
+  .max(MAX_TITLE_LENGTH);
+
+/** Idempotent. It also accepts a conversation that has not reached the server. */
+export const DELETE_CONVERSATION = defineEndpoint(
+  '/conversations/delete',
+  z.object({ conversationId: z.uuid() }),
+  emptyBodySchema,
+);
+
 function truncateLine(text: string, maxLength: number): string {
-  const line = text.replace(/\s+/g, ' ').trim();
+  const line = collapseWhitespace(text);
   if (line.length <= maxLength) return line;
   // Drop the partial last word or, in text without spaces, a split surrogate pair.
   return `${line.slice(0, maxLength - 1).replace(/ \S{0,20}$|[\uD800-\uDBFF]$/, '')}…`;
@@ -34,7 +53,9 @@ export function createTitle(text: string): string {
 }
 
 export function createPreview(answerText: string): string {
-  return truncateLine(stripMarkdown(replaceTags(answerText, () => '')), MAX_PREVIEW_LENGTH);
+  const text = stripMarkdown(replaceTags(answerText, () => ''));
+  // A removed inline citation leaves a space before the punctuation.
+  return truncateLine(text.replace(/ +([.,،۔।])/g, '$1'), MAX_PREVIEW_LENGTH);
 }
 
 /** Returns the conversation that `question` starts. */

@@ -2,40 +2,73 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { HistoryMenuButton } from '@/components/history/HistoryMenuButton';
 import { SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useChatNavigation, useChatState } from '@/hooks/chat/use-chat';
+import { useConversation } from '@/hooks/history/use-history';
+import { useProject } from '@/hooks/projects/use-projects';
 
 import { CreditPill } from './CreditPill';
 
-// SEAM: menu button, the conversation's title and the temporary toggle.
+function ChatTitle(): ReactNode {
+  const { t } = useTranslation();
+  const isTemporary = useChatState((state) => state.isTemporary);
+  const conversation = useConversation(useChatState((state) => state.conversationId));
+  const project = useProject(useChatState((state) => state.projectId));
+  const lineProps = {
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+    style: styles.text,
+  };
+  return (
+    <View style={styles.titles}>
+      <View style={styles.line}>
+        <AppText role="heading" weight="semibold" isContent={Boolean(conversation)} {...lineProps}>
+          {conversation?.title ?? t(isTemporary ? 'temporaryChat.title' : 'common.appName')}
+        </AppText>
+      </View>
+      {project && (
+        <View style={styles.line}>
+          <AppIcon name="folder-outline" size={14} color="primary" />
+          <AppText variant="caption" weight="medium" color="primary" isContent {...lineProps}>
+            {project.name}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
 export function ChatTopBar(): ReactNode {
   const { t } = useTranslation();
-  const { chat } = useRuntime();
+  const { startNewChat, toggleTemporaryChat } = useChatNavigation();
+  const isTemporary = useChatState((state) => state.isTemporary);
   return (
     <View style={styles.bar}>
-      <AppText
-        role="heading"
-        weight="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.title}
-      >
-        {t('common.appName')}
-      </AppText>
+      <HistoryMenuButton />
+      <ChatTitle />
       <CreditPill />
       <IconButton
-        icon="square-edit-outline"
-        label={t('chat.newChat')}
-        onPress={chat.startNewChat}
+        role="switch"
+        aria-checked={isTemporary}
+        icon={isTemporary ? 'incognito-circle' : 'incognito'}
+        size={isTemporary ? 32 : 24}
+        color={isTemporary ? 'primary' : 'onSurface'}
+        label={t('temporaryChat.title')}
+        onPress={toggleTemporaryChat}
       />
+      <IconButton icon="square-edit-outline" label={t('chat.newChat')} onPress={startNewChat} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flexShrink: 1 },
 });

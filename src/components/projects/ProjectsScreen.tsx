@@ -1,8 +1,87 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { NameDialog } from '@/components/history/NameDialog';
+import { SyncPlaceholder } from '@/components/history/SyncPlaceholder';
+import { useConversations } from '@/hooks/history/use-history';
+import { useCanEditProjects, useProjectActions, useProjects } from '@/hooks/projects/use-projects';
 
-// SEAM
+import { ProjectsIntroduction, ReadOnlyNotice } from './ProjectsUpgrade';
+
+function ProjectList(): ReactNode {
+  const { t } = useTranslation();
+  const projects = useProjects();
+  const conversations = useConversations();
+
+  if (projects.length === 0) {
+    return (
+      <SyncPlaceholder collectionName="projects">
+        <EmptyState
+          icon="folder-outline"
+          title={t('projects.emptyTitle')}
+          message={t('projects.description')}
+        />
+      </SyncPlaceholder>
+    );
+  }
+  return (
+    <Section>
+      {projects.map(({ id, name }) => (
+        <ListRow
+          key={id}
+          icon="folder-outline"
+          isContent
+          title={name}
+          description={t('projects.chatCount', {
+            count: conversations.filter(({ projectId }) => projectId === id).length,
+          })}
+          onPress={() => router.navigate(`/projects/${id}`)}
+        />
+      ))}
+    </Section>
+  );
+}
+
 export function ProjectsScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const hasProjects = useProjects().length > 0;
+  const canEdit = useCanEditProjects();
+  const { createProject } = useProjectActions();
+  const [isCreating, setIsCreating] = useState(false);
+
+  if (!canEdit && !hasProjects) {
+    return (
+      <Screen title={t('projects.title')}>
+        <ProjectsIntroduction />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('projects.title')}
+      footer={
+        canEdit ? (
+          <Button icon="plus" label={t('projects.create')} onPress={() => setIsCreating(true)} />
+        ) : (
+          <ReadOnlyNotice />
+        )
+      }
+    >
+      <ProjectList />
+      {isCreating && (
+        <NameDialog
+          title={t('projects.create')}
+          submitLabel={t('projects.createAction')}
+          onSubmit={createProject}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </Screen>
+  );
 }

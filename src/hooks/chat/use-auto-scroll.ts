@@ -1,6 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const END_TOLERANCE = 24;
 
@@ -8,17 +8,28 @@ interface AutoScroll {
   isFollowing: boolean;
   jumpToLatest: () => void;
   scrollProps: Pick<
-    ScrollViewProps,
-    'onScroll' | 'onContentSizeChange' | 'onLayout' | 'onScrollBeginDrag' | 'onScrollEndDrag'
+    FlashListProps<unknown>,
+    | 'onLoad'
+    | 'onScroll'
+    | 'onContentSizeChange'
+    | 'onLayout'
+    | 'onScrollBeginDrag'
+    | 'onScrollEndDrag'
   >;
 }
 
-/** Keeps a list at its end while it grows, until the user scrolls up. A new `requestId` resumes that. */
+/**
+ * Keeps a list at its end while it grows, until the user scrolls up. A new `requestId` resumes that.
+ * The list starts at `initialIndex`, or at its end if that is -1.
+ */
 export function useAutoScroll<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   requestId: string | undefined,
+  initialIndex: number,
 ): AutoScroll {
-  const [pausedRequestId, setPausedRequestId] = useState<string | undefined | null>(null);
+  const [pausedRequestId, setPausedRequestId] = useState<string | undefined | null>(
+    initialIndex === -1 ? null : requestId,
+  );
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
   const isDraggingRef = useRef(false);
   const isFollowing = pausedRequestId !== requestId;
@@ -29,6 +40,15 @@ export function useAutoScroll<Item>(
 
   function followEnd(): void {
     if (isFollowing && !isDraggingRef.current) scrollToEnd();
+  }
+
+  // `initialScrollIndex` leaves the rows before it blank in a list that is too short to scroll.
+  function scrollToInitialIndex(): void {
+    const list = listRef.current;
+    if (!list || initialIndex === -1) return;
+    const isScrollable = list.getChildContainerDimensions().height > list.getWindowSize().height;
+    if (isScrollable) void list.scrollToIndex({ index: initialIndex, animated: false });
+    else setPausedRequestId(null);
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -50,6 +70,7 @@ export function useAutoScroll<Item>(
       scrollToEnd();
     },
     scrollProps: {
+      onLoad: scrollToInitialIndex,
       onScroll: handleScroll,
       onContentSizeChange: followEnd,
       onLayout: followEnd,

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import type { ChatEngine } from '@/services/chat/chat-engine';
 import { type ChatPhase, type ChatState, getChatPhase } from '@/services/chat/chat-state';
 
 import { useRuntime } from '../use-runtime';
@@ -14,4 +15,11 @@ export function useChatPhase(): ChatPhase {
 
 export function useDraft(): [draft: string, setDraft: (draft: string) => void] {
   return [useChatState((state) => state.draft), useRuntime().chat.setDraft];
+}
+
+export function useChatNavigation(): Pick<
+  ChatEngine,
+  'startNewChat' | 'openConversation' | 'loadEarlierMessages' | 'toggleTemporaryChat'
+> {
+  return useRuntime().chat;
 }

@@ -13,14 +13,20 @@ export interface AnswerRun {
   /** Rejects when the server refuses; the chat's messages are then as they were before. */
   completion: Promise<void>;
   stop: () => void;
+  /** Ends the run without a request or a write, for an account that has signed out. */
+  abandon: () => void;
 }
 
-/** Runs one request for the open chat, and keeps the store and the history cache in step with it. */
+/**
+ * Runs one request for the open chat, and updates the store and the history cache as it proceeds.
+ * `onSaved` is called when the exchange is first written to the cache.
+ */
 export function startAnswerRun(
   core: CoreRuntime,
   history: HistoryService,
   store: ChatStore,
   exchange: Exchange,
+  onSaved?: () => void,
 ): AnswerRun {
   const chat = store.getState();
   const request = createChatRequest(chat, exchange, core.settings);
@@ -30,6 +36,7 @@ export function startAnswerRun(
     history.getConversation(chat.conversationId) ?? createConversation(question, chat.projectId);
   let renderTimer: ReturnType<typeof setTimeout> | undefined;
   let isLive = true;
+  let isSaved = false;
 
   function updateMessages(getMessages: (messages: Message[]) => Message[]): void {
     const { conversationId, messages } = store.getState();
@@ -40,6 +47,8 @@ export function startAnswerRun(
     if (chat.isTemporary) return;
     const preview = createPreview(savedAnswer.text) || conversation.preview;
     history.saveExchange({ ...conversation, preview }, { question, answer: savedAnswer });
+    if (!isSaved) onSaved?.();
+    isSaved = true;
   }
 
   function endLiveAnswer(): void {
@@ -74,6 +83,11 @@ export function startAnswerRun(
     }, RENDER_INTERVAL_MS);
   }
 
+  function revertExchange(messages: Message[]): Message[] {
+    if (previousAnswer) return upsertMessages(messages, [previousAnswer]);
+    return messages.filter(({ id }) => id !== question.id && id !== answer.id);
+  }
+
   async function runRequest(): Promise<void> {
     try {
       const result = await requestAnswer(core, request, answer, {
@@ -85,12 +99,13 @@ export function startAnswerRun(
         .getState()
         .messages.some(({ id, requestId }) => id === answer.id && requestId === request.requestId);
       if (isLive || isLatestAttempt) finishAnswer(result.answer);
-      if (!chat.isTemporary) history.synchronize();
     } catch (error) {
       if (!isLive) return;
-      updateMessages(() => chat.messages);
+      updateMessages(revertExchange);
       endLiveAnswer();
       throw error;
+    } finally {
+      if (!chat.isTemporary) void history.synchronize();
     }
   }
 
@@ -100,6 +115,7 @@ export function startAnswerRun(
   });
   return {
     completion: runRequest(),
+    abandon: endLiveAnswer,
     stop() {
       if (!isLive) return;
       finishAnswer({ ...answer, status: 'stopped' });

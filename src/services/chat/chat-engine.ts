@@ -3,25 +3,26 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Attachment } from '@contracts/attachments';
 import { MAX_QUESTION_LENGTH } from '@contracts/chat';
-import { AppError } from '@contracts/errors';
+import { AppError, getErrorCode } from '@contracts/errors';
 import { createExchange, type Exchange } from '@contracts/messages';
 
 import type { CoreRuntime } from '../core-runtime';
 import { type AnswerRun, startAnswerRun } from './answer-run';
+import { type ChatNavigation, createChatNavigation } from './chat-navigation';
 import {
   type ChatState,
   type ChatStore,
   createEmptyChat,
-  getChatPhase,
-  type NewChatOptions,
+  INITIAL_TRANSCRIPT_STATE,
+  isChatBlank,
+  type OpenChat,
 } from './chat-state';
 import { cancelAnswer } from './request-answer';
 import type { HistoryService } from '../history/history-service';
 
 /** The methods that send reject with an `AppError` when the question is refused. */
-export interface ChatEngine {
+export interface ChatEngine extends Omit<ChatNavigation, 'replaceDeletedChat'> {
   store: ChatStore;
-  startNewChat: (options?: NewChatOptions) => void;
   setDraft: (draft: string) => void;
   /** Sends the draft, and puts it back if it is refused. */
   sendDraft: (attachments: Attachment[]) => Promise<void>;
@@ -31,22 +32,59 @@ export interface ChatEngine {
   stopAnswer: () => void;
 }
 
+interface SendListeners {
+  onSaved?: () => void;
+  onRefused?: () => void;
+}
+
 export function createChatEngine(core: CoreRuntime, history: HistoryService): ChatEngine {
-  const store = createStore<ChatState>(() => ({ ...createEmptyChat(), liveAnswer: null }));
+  const store = createStore<ChatState>(() => ({
+    ...createEmptyChat(),
+    ...INITIAL_TRANSCRIPT_STATE,
+    liveAnswer: null,
+  }));
+  const { replaceDeletedChat, ...navigation } = createChatNavigation(history, store, stopAnswer);
   let run: AnswerRun | undefined;
 
-  async function runExchange(exchange: Exchange): Promise<void> {
-    if (exchange.question.text.length > MAX_QUESTION_LENGTH)
-      throw new AppError('question_too_long');
-    if (core.connectivity.getState().isOnline === false) throw new AppError('network_unavailable');
-    if (store.getState().liveAnswer) throw new AppError('request_in_progress');
-    run = startAnswerRun(core, history, store, exchange);
-    await run.completion;
+  function stopAnswer(): void {
+    run?.stop();
   }
 
-  function sendQuestion(text: string, attachments: Attachment[] = []): Promise<void> {
+  /** Changes the draft of `chat`, which may no longer be the open one. */
+  function updateDraft(
+    { conversationId, isTemporary }: OpenChat,
+    getDraft: (currentDraft: string) => string,
+  ): void {
+    const isOpen = conversationId === store.getState().conversationId;
+    const draft = getDraft(isOpen ? store.getState().draft : history.getDraft(conversationId));
+    if (isOpen) store.setState({ draft });
+    if (!isTemporary) history.saveDraft(conversationId, draft);
+  }
+
+  async function runExchange(
+    exchange: Exchange,
+    { onSaved, onRefused }: SendListeners = {},
+  ): Promise<void> {
+    const { text, conversationId } = exchange.question;
+    try {
+      if (text.length > MAX_QUESTION_LENGTH) throw new AppError('question_too_long');
+      if (core.connectivity.getState().isOnline === false)
+        throw new AppError('network_unavailable');
+      if (store.getState().liveAnswer) throw new AppError('request_in_progress');
+      run = startAnswerRun(core, history, store, exchange, onSaved);
+      await run.completion;
+    } catch (error) {
+      onRefused?.();
+      const isOpen = conversationId === store.getState().conversationId;
+      if (isOpen && getErrorCode(error) === 'conversation_deleted') replaceDeletedChat();
+      throw error;
+    }
+  }
+
+  function createNextExchange(text: string, attachments: Attachment[]): Exchange {
+    const { conversationId, messages } = store.getState();
     const fields = {
-      conversationId: store.getState().conversationId,
+      conversationId,
       requestId: randomUUID(),
       questionId: randomUUID(),
       answerId: randomUUID(),
@@ -54,18 +92,26 @@ export function createChatEngine(core: CoreRuntime, history: HistoryService): Ch
       language: core.settings.getUiLanguage(),
       attachments,
     };
-    return runExchange(createExchange(fields, new Date()));
+    // The question must follow the last message even if the device's clock is behind the server's.
+    const lastMessageTime = new Date(messages.at(-1)?.createdAt ?? 0).getTime();
+    return createExchange(fields, new Date(Math.max(Date.now(), lastMessageTime + 1)));
   }
 
-  async function sendDraft(attachments: Attachment[]): Promise<void> {
-    const { draft } = store.getState();
+  function sendDraft(attachments: Attachment[]): Promise<void> {
+    const chat = store.getState();
+    const removeSentText = (draft: string): string => (draft === chat.draft ? '' : draft);
+    // The stored draft remains until the history has the question, in case the app is killed.
     store.setState({ draft: '' });
-    try {
-      await sendQuestion(draft, attachments);
-    } catch (error) {
-      store.setState((state) => ({ draft: [draft, state.draft].filter(Boolean).join('\n') }));
-      throw error;
-    }
+    return runExchange(createNextExchange(chat.draft, attachments), {
+      onSaved: () => updateDraft(chat, removeSentText),
+      onRefused() {
+        updateDraft(chat, (draft) =>
+          [chat.draft, removeSentText(draft)].filter(Boolean).join('\n'),
+        );
+        const isUnsentChat = !chat.isTemporary && !history.getConversation(chat.conversationId);
+        if (isUnsentChat && isChatBlank(store.getState())) navigation.startNewChat(chat);
+      },
+    });
   }
 
   async function retryLastAnswer(): Promise<void> {
@@ -83,24 +129,22 @@ export function createChatEngine(core: CoreRuntime, history: HistoryService): Ch
     await runExchange(createExchange(fields, new Date(question.createdAt)));
   }
 
-  function startNewChat(options?: NewChatOptions): void {
-    const state = store.getState();
-    if (state.isTemporary && getChatPhase(state) !== 'idle') run?.stop();
-    store.setState(createEmptyChat(options));
-  }
-
   core.session.subscribeToUid(() => {
-    run?.stop();
-    startNewChat();
+    run?.abandon();
+    store.setState({ ...createEmptyChat(), ...INITIAL_TRANSCRIPT_STATE });
+  });
+  history.store.subscribe(({ pendingDeletionIds }) => {
+    const { liveAnswer } = store.getState();
+    if (liveAnswer && pendingDeletionIds.includes(liveAnswer.conversationId)) stopAnswer();
   });
 
   return {
+    ...navigation,
     store,
-    startNewChat,
-    setDraft: (draft) => store.setState({ draft }),
+    setDraft: (draft) => updateDraft(store.getState(), () => draft),
     sendDraft,
-    sendQuestion,
+    sendQuestion: (text, attachments = []) => runExchange(createNextExchange(text, attachments)),
     retryLastAnswer,
-    stopAnswer: () => run?.stop(),
+    stopAnswer,
   };
 }

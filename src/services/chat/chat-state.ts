@@ -12,7 +12,28 @@ export interface OpenChat {
   draft: string;
 }
 
-export interface ChatState extends OpenChat {
+/** How much of the open chat is loaded, and where it was opened. */
+export interface TranscriptState {
+  isLoading: boolean;
+  /** Why a conversation without cached messages could not be downloaded, or null. */
+  loadError: unknown;
+  /** The oldest page of the history cache that `messages` includes. */
+  firstPageIndex: number;
+  /** The search result or saved answer at which the chat was opened. */
+  focusedMessageId: string | null;
+  /** This new chat took over from one that another device deleted. */
+  replacesDeletedChat: boolean;
+}
+
+export const INITIAL_TRANSCRIPT_STATE: TranscriptState = {
+  isLoading: false,
+  loadError: null,
+  firstPageIndex: 0,
+  focusedMessageId: null,
+  replacesDeletedChat: false,
+};
+
+export interface ChatState extends OpenChat, TranscriptState {
   /**
    * The answer in progress, which may belong to another chat. It is kept out of `messages` so that
    * a stream renders one row only.
@@ -29,6 +50,11 @@ export function createEmptyChat({
   isTemporary = false,
 }: NewChatOptions = {}): OpenChat {
   return { conversationId: randomUUID(), projectId, isTemporary, messages: [], draft: '' };
+}
+
+/** Returns true for a new chat that holds nothing of the user's. */
+export function isChatBlank({ isTemporary, isLoading, messages, draft }: ChatState): boolean {
+  return !isTemporary && !isLoading && messages.length === 0 && draft === '';
 }
 
 export type ChatPhase = 'idle' | 'asking' | 'streaming';

@@ -39,6 +39,10 @@ async function readStream(
       idleTimer = startIdleTimer();
       parser.feed(decoder.decode(value, { stream: true }));
     }
+  } catch (error) {
+    // After an invalid event the connection is still open.
+    controller.abort();
+    throw error;
   } finally {
     clearTimeout(idleTimer);
   }

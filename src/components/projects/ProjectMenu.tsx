@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/common/Dialog';
+import { ErrorText } from '@/components/common/ErrorText';
+import { IconButton } from '@/components/common/IconButton';
+import { MenuSheet } from '@/components/common/MenuSheet';
+import { NameDialog } from '@/components/history/NameDialog';
+import { useProjectActions } from '@/hooks/projects/use-projects';
+import { useGoBack } from '@/hooks/use-go-back';
+import { getErrorCode } from '@contracts/errors';
+import type { Project } from '@contracts/projects';
+
+/** The header button that renames or deletes the open project. */
+export function ProjectMenu({ project }: { project: Project }): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { renameProject, deleteProject } = useProjectActions();
+  const deletion = useMutation({ mutationFn: deleteProject, onSuccess: goBack });
+  const [overlay, setOverlay] = useState<'menu' | 'rename' | 'delete' | null>(null);
+
+  function closeOverlay(): void {
+    setOverlay(null);
+    deletion.reset();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        label={t('history.optionsFor', { title: project.name })}
+        onPress={() => setOverlay('menu')}
+      />
+      <MenuSheet
+        title={project.name}
+        isContentTitle
+        isOpen={overlay === 'menu'}
+        onClose={closeOverlay}
+        items={[
+          {
+            icon: 'pencil-outline',
+            title: t('projects.rename'),
+            onPress: () => setOverlay('rename'),
+          },
+          {
+            icon: 'trash-can-outline',
+            title: t('projects.delete'),
+            isDestructive: true,
+            onPress: () => setOverlay('delete'),
+          },
+        ]}
+      />
+      {overlay === 'rename' && (
+        <NameDialog
+          title={t('projects.rename')}
+          submitLabel={t('common.save')}
+          initialName={project.name}
+          onSubmit={(name) => renameProject(project.id, name)}
+          onClose={closeOverlay}
+        />
+      )}
+      <Dialog
+        isOpen={overlay === 'delete'}
+        onClose={closeOverlay}
+        icon="trash-can-outline"
+        isDestructive
+        title={t('projects.deleteTitle')}
+        message={t('projects.deleteMessage')}
+        actions={[
+          { label: t('common.cancel'), variant: 'outlined', onPress: closeOverlay },
+          {
+            label: t('common.delete'),
+            variant: 'danger',
+            isLoading: deletion.isPending,
+            onPress: () => deletion.mutate(project.id),
+          },
+        ]}
+      >
+        {deletion.error && <ErrorText message={t(`errors.${getErrorCode(deletion.error)}`)} />}
+      </Dialog>
+    </>
+  );
+}
