@@ -1,7 +1,18 @@
 import { z } from 'zod';
 
 import { DAY_MS } from './durations';
-import { type Plan, planSchema } from './plans';
+import { type Plan, planSchema, tierSchema } from './plans';
+import { storeSchema } from './store-products';
+
+const subscriptionSummarySchema = z.object({
+  id: z.string(),
+  store: storeSchema,
+  /** `unconfirmed`: a renewal is due, and the store has not yet reported its result. */
+  status: z.enum(['active', 'unconfirmed', 'grace', 'on_hold', 'paused', 'ended']),
+  /** The tier of the next period, when it differs from `plan`. */
+  nextTier: tierSchema.nullable(),
+});
+export type SubscriptionSummary = z.infer<typeof subscriptionSummarySchema>;
 
 export const entitlementSchema = z.object({
   plan: planSchema,
@@ -11,6 +22,8 @@ export const entitlementSchema = z.object({
   creditsAllowance: z.int(),
   creditsUsed: z.int(),
   cancelAtPeriodEnd: z.boolean(),
+  /** The store subscription that pays for the plan. A trial has none. */
+  subscription: subscriptionSummarySchema.optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
@@ -31,4 +44,9 @@ export function getRemainingDayCount(entitlement: Entitlement, now: Date): numbe
   // A device clock that is behind the server's would otherwise add a day to a new period.
   const startMs = Math.max(now.getTime(), Date.parse(entitlement.periodStart));
   return Math.max(0, Math.ceil((Date.parse(entitlement.periodEnd) - startMs) / DAY_MS));
+}
+
+/** Returns the subscription unless it has ended. One that is on hold or paused can still be charged. */
+export function getOngoingSubscription({ subscription }: Entitlement): SubscriptionSummary | null {
+  return subscription && subscription.status !== 'ended' ? subscription : null;
 }

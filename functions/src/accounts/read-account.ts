@@ -11,10 +11,13 @@ export function isRenewalDue(entitlement: Entitlement, now: Date): boolean {
   return isPaid && entitlement.status === 'active' && now >= new Date(entitlement.periodEnd);
 }
 
+export async function readStoredEntitlement({ refs }: UserContext): Promise<Entitlement> {
+  return entitlementSchema.parse((await refs.entitlement.get()).data());
+}
+
 /** Reads the entitlement, after asking the store about it when a renewal is due. */
 export async function readEntitlement(context: UserContext): Promise<Entitlement> {
-  const snapshot = await context.refs.entitlement.get();
-  const entitlement = entitlementSchema.parse(snapshot.data());
+  const entitlement = await readStoredEntitlement(context);
   if (!isRenewalDue(entitlement, context.getCurrentTime())) return entitlement;
   // A static import would load the store clients at every start of streamAnswer.
   const { refreshEntitlement } = await import('../billing/refresh-entitlement');
