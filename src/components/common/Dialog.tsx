@@ -16,6 +16,8 @@ interface DialogProps {
   isOpen: boolean;
   /** Called for the scrim and for Android's back button. */
   onClose: () => void;
+  /** Focus a field here: `autoFocus` has no effect inside a modal on Android. */
+  onShow?: () => void;
   title: string;
   message?: string;
   icon?: IconName;
@@ -28,6 +30,7 @@ interface DialogProps {
 export function Dialog({
   isOpen,
   onClose,
+  onShow,
   title,
   message,
   icon,
@@ -41,6 +44,7 @@ export function Dialog({
     <Modal
       aria-label={title}
       visible={isOpen}
+      onShow={onShow}
       onRequestClose={onClose}
       animationType="fade"
       transparent

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
@@ -11,7 +11,11 @@ import { ErrorText } from './ErrorText';
 import { InsideSheetContext } from './Sheet';
 import { useInputProps } from './use-input-props';
 
+// The library types its ref as Gesture Handler's wrapper, which forwards to a plain TextInput.
+const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
+
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength' | 'onFocus'> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   errorMessage?: string;
@@ -32,7 +36,7 @@ export function TextField({
   const { colors } = useAppearance();
   const inputProps = useInputProps(value);
   const [isFocused, setIsFocused] = useState(false);
-  const Input = use(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = use(InsideSheetContext) ? SheetTextInput : TextInput;
   const validBorderColor = isFocused ? colors.primary : colors.outline;
 
   return (
