@@ -10,6 +10,7 @@ import type { Source } from './sources';
 export const NOTICE_TYPES = [
   'verse_corrected',
   'verse_removed',
+  'verse_not_verbatim',
   'hadith_not_found',
   'reference_invalid',
 ] as const;
@@ -28,6 +29,10 @@ export function formatSourceTag(sourceId: string): string {
 
 export function formatNoticeTag(notice: NoticeType): string {
   return `[[notice:${notice}]]`;
+}
+
+export function findTagIds(text: string): string[] {
+  return Array.from(text.matchAll(TAG_PATTERN), ([, tagId = '']) => tagId);
 }
 
 export function replaceTags(text: string, getReplacement: (tagId: string) => string): string {

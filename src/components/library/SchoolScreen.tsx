@@ -1,8 +1,41 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
+import { RadioRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
+import { SCHOOLS } from '@contracts/sources';
 
-// SEAM
+const SCHOOL_OPTIONS = [null, ...SCHOOLS].map((school) => ({
+  school,
+  key: school ?? ('mainViews' as const),
+}));
+
 export function SchoolScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const selectedSchool = useSettings((settings) => settings.school);
+  const updateSettings = useUpdateSettings();
+  return (
+    <Screen title={t('library.schoolTitle')}>
+      <AppText color="onSurfaceVariant">{t('library.schoolIntroduction')}</AppText>
+      <View role="radiogroup" aria-label={t('library.schoolTitle')}>
+        <Section>
+          {SCHOOL_OPTIONS.map(({ school, key }) => (
+            <RadioRow
+              key={key}
+              title={t(`schools.${key}`)}
+              description={t(`library.schoolDescriptions.${key}`)}
+              isSelected={school === selectedSchool}
+              onPress={() => updateSettings({ school })}
+            />
+          ))}
+        </Section>
+      </View>
+      <Banner icon="cellphone-lock" message={t('library.schoolPrivacy')} />
+    </Screen>
+  );
 }

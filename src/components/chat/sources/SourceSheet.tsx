@@ -1,6 +1,67 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// SEAM: mounted once by RootNavigator
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Sheet } from '@/components/common/Sheet';
+import { useSourceContext } from '@/hooks/sources/use-library';
+import { useSourceActions } from '@/hooks/sources/use-source-actions';
+import {
+  closeSourceSheet,
+  resetSourceSheet,
+  type SourceSelection,
+  useSourceSheet,
+} from '@/hooks/sources/use-source-sheet';
+import { formatSourceTitle } from '@/i18n/source-labels';
+
+import { LibrarySourceDetails } from './LibrarySourceDetails';
+
+function useSubtitle({ source, language }: SourceSelection): string {
+  const { t } = useTranslation();
+  const verseContext = useSourceContext(source, language).data?.verseContext;
+  const surahLabels = verseContext
+    ? [
+        t(`sources.revelationPlaces.${verseContext.revelationPlace}`),
+        t('sources.verseCount', { count: verseContext.verseCount }),
+      ]
+    : [];
+  return [t(`sources.kinds.${source.kind}`), ...surahLabels].join(t('common.listSeparator'));
+}
+
+function SelectedSourceSheet({ selection }: { selection: SourceSelection }): ReactNode {
+  const { t } = useTranslation();
+  const { source, language } = selection;
+  const isOpen = useSourceSheet((state) => state.isOpen);
+  const subtitle = useSubtitle(selection);
+  const { copySource, askAboutSource } = useSourceActions(selection);
+  const askLabel = t(source.kind === 'quran' ? 'sources.askAboutVerse' : 'sources.askAbout');
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSourceSheet}
+      title={formatSourceTitle(source, language)}
+      isContentTitle
+      subtitle={subtitle}
+      headerActions={
+        source.kind !== 'file' && (
+          <IconButton icon="content-copy" size={22} label={t('common.copy')} onPress={copySource} />
+        )
+      }
+      footer={<Button label={askLabel} onPress={askAboutSource} />}
+    >
+      {source.kind === 'file' ? (
+        <Banner icon="paperclip" message={t('sources.fileNote')} />
+      ) : (
+        <LibrarySourceDetails key={source.id} source={source} language={language} />
+      )}
+    </Sheet>
+  );
+}
+
 export function SourceSheet(): ReactNode {
-  return null;
+  const selection = useSourceSheet((state) => state.selection);
+  // The sheet unmounts at sign-out, and its selection must not reach the next account.
+  useEffect(() => resetSourceSheet, []);
+  return selection && <SelectedSourceSheet selection={selection} />;
 }

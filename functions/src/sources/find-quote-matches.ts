@@ -1,0 +1,117 @@
+import type { UiLanguage } from '@contracts/languages';
+import { getDominantScript, type Script } from '@contracts/text-direction';
+
+import { compareWording, type WordingComparison } from './compare-wording';
+import { readVerse } from './read-source-context';
+import type { Corpus } from '../corpus/corpus';
+import { formatVerseId, parseVerseId, type VerseRange } from '../corpus/verse-range';
+import { searchSources } from '../retrieval/search-sources';
+import { findSimilarNarrations, omitHonorifics } from '../verification/matching/match-narrations';
+import { matchVerses } from '../verification/matching/match-verses';
+import { hasVowelConflict } from '../verification/matching/verse-spelling';
+import {
+  readSurroundingWords,
+  splitWords,
+  type StoredWord,
+  type Word,
+} from '../verification/matching/words';
+
+export interface QuoteMatch extends WordingComparison {
+  sourceId: string;
+  /** The language of the stored text that was compared. */
+  language: UiLanguage;
+}
+
+const CANDIDATES_PER_LANGUAGE = 5;
+
+/** A quotation is too short for language detection, so every language of its script is searched. */
+const TRANSLATION_LANGUAGES: Partial<Record<Script, UiLanguage[]>> = {
+  latin: ['en', 'de', 'tr', 'bs', 'id', 'fr'],
+  arabic: ['ur', 'fa'],
+  bengali: ['bn'],
+};
+
+function splitStoredWords(text = ''): (Word & StoredWord)[] {
+  return omitHonorifics(splitWords(text)).map((word) => ({
+    ...word,
+    spellings: [word.normalized],
+  }));
+}
+
+function matchArabicVerses(corpus: Corpus, words: Word[]): QuoteMatch[] {
+  const match = matchVerses(corpus, words);
+  if (!match) return [];
+  const comparison = compareWording(words, match.verseWords, hasVowelConflict);
+  return [{ ...comparison, sourceId: formatVerseId(match.range), language: 'ar' }];
+}
+
+function matchNarration(
+  corpus: Corpus,
+  words: Word[],
+  sourceId: string,
+  language: UiLanguage,
+): QuoteMatch[] {
+  const source = corpus.getSource(sourceId, language);
+  if (source?.kind !== 'hadith' && source?.kind !== 'dua') return [];
+  const passage = splitStoredWords(language === 'ar' ? source.arabic : source.translation?.text);
+  return [{ ...compareWording(omitHonorifics(words), passage), sourceId, language }];
+}
+
+/** The quotation may run over the verses around `firstVerse`. */
+function matchTranslatedVerses(
+  corpus: Corpus,
+  words: Word[],
+  { surahNumber, firstVerse }: VerseRange,
+  language: UiLanguage,
+): QuoteMatch {
+  const readWords = (verseNumber: number): (Word & StoredWord & { verseNumber: number })[] =>
+    splitStoredWords(readVerse(corpus, surahNumber, verseNumber, language)?.translation?.text).map(
+      (word) => ({ ...word, verseNumber }),
+    );
+  const passage = readSurroundingWords(readWords, firstVerse, words.length);
+  const comparison = compareWording(omitHonorifics(words), passage);
+  const sourceId = formatVerseId({
+    surahNumber,
+    firstVerse: passage[comparison.range.startIndex]?.verseNumber ?? firstVerse,
+    lastVerse: passage[comparison.range.endIndex - 1]?.verseNumber ?? firstVerse,
+  });
+  return { ...comparison, sourceId, language };
+}
+
+function matchTranslations(corpus: Corpus, text: string, language: UiLanguage): QuoteMatch[] {
+  const words = splitWords(text);
+  return searchSources(corpus, {
+    text,
+    language,
+    kinds: ['quran', 'hadith', 'dua'],
+    limit: CANDIDATES_PER_LANGUAGE,
+  }).flatMap((sourceId) => {
+    const range = parseVerseId(sourceId);
+    return range
+      ? matchTranslatedVerses(corpus, words, range, language)
+      : matchNarration(corpus, words, sourceId, language);
+  });
+}
+
+function matchArabic(corpus: Corpus, text: string): QuoteMatch[] {
+  const words = splitWords(text);
+  return [
+    ...matchArabicVerses(corpus, words),
+    ...findSimilarNarrations(corpus, omitHonorifics(words)).flatMap(({ sourceId }) =>
+      matchNarration(corpus, words, sourceId, 'ar'),
+    ),
+  ];
+}
+
+/** Returns the stored texts that resemble `text`, most similar first; of equals, a verse is first. */
+export function findQuoteMatches(corpus: Corpus, text: string): QuoteMatch[] {
+  const script = getDominantScript(text);
+  const languages = (script && TRANSLATION_LANGUAGES[script]) ?? [];
+  const isVerse = ({ sourceId }: QuoteMatch): number => Number(sourceId.startsWith('quran:'));
+  return [
+    ...(script === 'arabic' ? matchArabic(corpus, text) : []),
+    ...languages.flatMap((language) => matchTranslations(corpus, text, language)),
+  ].sort(
+    (first, second) => second.similarity - first.similarity || isVerse(second) - isVerse(first),
+  );
+}

@@ -1,0 +1,104 @@
+import { getNormalizedWords } from '@contracts/text-normalization';
+
+import { alignWords } from './align-words';
+import { memoizeByObject } from './memoize-by-object';
+import { hasVowelConflict, splitVerseWords } from './verse-spelling';
+import { createWordIndex } from './word-index';
+import { findExactRange, readSurroundingWords, type StoredWord, type Word } from './words';
+import type { Corpus } from '../../corpus/corpus';
+import { getVerseIndexes, type VerseRange } from '../../corpus/verse-range';
+
+type Verse = ReturnType<Corpus['listVerses']>[number];
+type VerseWord = Word & StoredWord & { verse: Verse };
+
+export interface VerseMatch {
+  range: VerseRange;
+  /** The letters are those of the stored text, and no vowel mark contradicts it. */
+  isExact: boolean;
+  /** Every word of `range`. */
+  verseWords: VerseWord[];
+  equalWordCount: number;
+  /** Also counts words that differ by an affix. */
+  sharedWordCount: number;
+  /** The alignment score: about 1 per shared word of average rarity, less the gaps. */
+  score: number;
+}
+
+const CANDIDATE_COUNT = 6;
+/** The inverse document frequency of a word of average rarity. */
+const AVERAGE_WEIGHT = 6;
+
+const getVerseIndex = memoizeByObject((corpus: Corpus) => {
+  const verses = corpus.listVerses();
+  const documents = verses.map(({ plainArabic }) => getNormalizedWords(plainArabic));
+  return { verses, ...createWordIndex(documents) };
+});
+
+const getVerseWords = memoizeByObject((verse: Verse): VerseWord[] =>
+  splitVerseWords(verse.arabic, verse.plainArabic).map((word) => ({ ...word, verse })),
+);
+
+function readPassage(verses: Verse[], verseIndex: number, margin: number): VerseWord[] {
+  const surahNumber = verses[verseIndex]?.surahNumber;
+  const readWords = (index: number): VerseWord[] => {
+    const verse = verses[index];
+    return verse && verse.surahNumber === surahNumber ? getVerseWords(verse) : [];
+  };
+  return readSurroundingWords(readWords, verseIndex, margin);
+}
+
+function compareWithPassage(
+  words: Word[],
+  passage: VerseWord[],
+  getWeight: (word: string) => number,
+): VerseMatch | null {
+  const { score, pairs } = alignWords(words, passage, (word) => getWeight(word) / AVERAGE_WEIGHT);
+  const exactRange = findExactRange(words, passage);
+  const storedWords = passage.slice(
+    exactRange?.startIndex ?? pairs[0]?.storedIndex,
+    exactRange?.endIndex ?? (pairs.at(-1)?.storedIndex ?? -1) + 1,
+  );
+  const verses = [...new Set(storedWords.map(({ verse }) => verse))];
+  const [first, last] = [verses[0], verses.at(-1)];
+  if (!first || !last) return null;
+
+  const hasWrongVowel = pairs.some(({ word, storedWord }) => hasVowelConflict(word, storedWord));
+  return {
+    range: {
+      surahNumber: first.surahNumber,
+      firstVerse: first.verseNumber,
+      lastVerse: last.verseNumber,
+    },
+    isExact: exactRange !== null && !hasWrongVowel,
+    verseWords: verses.flatMap(getVerseWords),
+    equalWordCount: exactRange ? words.length : pairs.filter(({ isEqual }) => isEqual).length,
+    sharedWordCount: exactRange ? words.length : pairs.length,
+    score,
+  };
+}
+
+/**
+ * Returns the verses that are closest to `words`, or null if they share no word. Among equally close
+ * verses, those of `citedRange` are preferred. The first call builds the index.
+ */
+export function matchVerses(
+  corpus: Corpus,
+  words: Word[],
+  citedRange?: VerseRange,
+): VerseMatch | null {
+  const { verses, findDocuments, getWeight } = getVerseIndex(corpus);
+  const citedIndexes = citedRange ? getVerseIndexes(citedRange).slice(0, 1) : [];
+  const foundIndexes = findDocuments(
+    words.map(({ normalized }) => normalized),
+    CANDIDATE_COUNT,
+  );
+
+  let closestMatch: VerseMatch | null = null;
+  for (const verseIndex of new Set([...citedIndexes, ...foundIndexes])) {
+    const passage = readPassage(verses, verseIndex, words.length);
+    const match = compareWithPassage(words, passage, getWeight);
+    if (match?.isExact) return match;
+    if (match && match.score > (closestMatch?.score ?? 0)) closestMatch = match;
+  }
+  return closestMatch;
+}

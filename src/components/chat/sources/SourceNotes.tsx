@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { Section } from '@/components/common/Section';
+import { SPACING } from '@/constants/layout';
+import { useUiLanguage } from '@/hooks/use-settings';
+import { joinLabels } from '@/i18n/source-labels';
+import type { LibrarySource, SourceDetails } from '@contracts/sources';
+
+import { LanguageLabel } from './LanguageLabel';
+
+interface NoteProps {
+  title: string;
+  note: { text: string; language: string; attribution?: string };
+  language: string;
+}
+
+function Note({ title, note, language }: NoteProps): ReactNode {
+  return (
+    <Section title={title}>
+      <View style={styles.note}>
+        <LanguageLabel textLanguage={note.language} language={language} />
+        <AppText
+          variant="translation"
+          language={note.language}
+          accessibilityLanguage={note.language}
+        >
+          {note.text}
+        </AppText>
+        {note.attribution !== undefined && (
+          <AppText variant="caption" color="onSurfaceVariant" isContent>
+            {note.attribution}
+          </AppText>
+        )}
+      </View>
+    </Section>
+  );
+}
+
+function SchoolReference({
+  school,
+  note,
+  works,
+}: SourceDetails['schoolReferences'][number]): ReactNode {
+  const { t } = useTranslation();
+  const uiLanguage = useUiLanguage();
+  const workLabels = works.map(({ title, author, volume, page }) => {
+    const volumeLabel = volume === null ? null : t('sources.volume', { volume });
+    const pageLabel = page === null ? null : t('sources.page', { pageNumber: page });
+    return joinLabels([author, title, volumeLabel, pageLabel], uiLanguage);
+  });
+  return (
+    <View style={styles.note}>
+      <View style={styles.badge}>
+        <Badge label={t(`schools.${school}`)} />
+      </View>
+      {note !== null && (
+        <AppText variant="secondary" isContent>
+          {note}
+        </AppText>
+      )}
+      {[...new Set(workLabels)].map((label) => (
+        <AppText key={label} variant="caption" color="onSurfaceVariant" isContent>
+          {label}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface SourceNotesProps {
+  kind: LibrarySource['kind'];
+  details: SourceDetails;
+  language: string;
+}
+
+export function SourceNotes({ kind, details, language }: SourceNotesProps): ReactNode {
+  const { t } = useTranslation();
+  const { footnotes, commentary, schoolReferences } = details;
+  const commentaryTitle = t(kind === 'quran' ? 'sources.tafsir' : 'sources.explanation');
+  return (
+    <>
+      {footnotes && <Note title={t('sources.footnotes')} note={footnotes} language={language} />}
+      {commentary && <Note title={commentaryTitle} note={commentary} language={language} />}
+      {schoolReferences.length > 0 && (
+        <Section title={t('sources.schoolReferences')}>
+          {schoolReferences.map((reference) => (
+            <SchoolReference key={reference.school} {...reference} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: SPACING.xs, padding: SPACING.md },
+  badge: { flexDirection: 'row' },
+});
