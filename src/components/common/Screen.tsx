@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useAppearance } from '@/hooks/use-appearance';
 import { useGoBack } from '@/hooks/use-go-back';
 
 import { AppText } from './AppText';
@@ -21,6 +22,21 @@ interface ScreenProps {
   /** Set it to false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
   children: ReactNode;
+}
+
+/** With a large font scale, the footer scrolls instead of covering the content. */
+function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useAppearance();
+  return (
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.footerFrame, { borderColor: colors.outlineVariant }]}
+      contentContainerStyle={styles.footer}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 export function Screen({
@@ -74,7 +90,7 @@ export function Screen({
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </ScreenFrame>
   );
 }
@@ -99,6 +115,12 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
   },
   fixedContent: { ...CONTENT_COLUMN, flex: 1 },
+  footerFrame: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   footer: {
     ...CONTENT_COLUMN,
     gap: SPACING.sm,
