@@ -14,11 +14,18 @@ interface BannerProps {
   icon: IconName;
   message: string;
   tone?: Tone;
+  maxFontSizeMultiplier?: number;
   /** The message's language, if it may differ from the UI's. */
   language?: string;
 }
 
-export function Banner({ icon, message, tone = 'neutral', language }: BannerProps): ReactNode {
+export function Banner({
+  icon,
+  message,
+  tone = 'neutral',
+  language,
+  maxFontSizeMultiplier,
+}: BannerProps): ReactNode {
   const { colors } = useAppearance();
   const { content, background } = TONE_COLORS[tone];
   const direction = language ? getLanguageDirection(language) : undefined;
@@ -30,7 +37,13 @@ export function Banner({ icon, message, tone = 'neutral', language }: BannerProp
       style={[styles.banner, { backgroundColor: colors[background], direction }]}
     >
       <AppIcon name={icon} size={18} color={content} />
-      <AppText variant="secondary" color={content} language={language} style={styles.message}>
+      <AppText
+        variant="secondary"
+        color={content}
+        language={language}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>
