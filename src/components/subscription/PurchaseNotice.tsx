@@ -16,8 +16,13 @@ function getNotice(
     const message = t('errors.purchase_owned_by_other_account');
     return { icon: 'account-alert-outline', tone: 'error', message };
   }
-  if (issue) {
-    return { icon: 'clock-outline', tone: 'primary', message: t(`subscription.outcomes.${issue}`) };
+  // StoreKit lists no pending purchase, so only the checkout's outcome may tell of one.
+  if (issue || outcome === 'pending') {
+    return {
+      icon: 'clock-outline',
+      tone: 'primary',
+      message: t(`subscription.outcomes.${issue ?? 'pending'}`),
+    };
   }
   if (isOffline) return { icon: 'cloud-off-outline', message: t('errors.network_unavailable') };
   if (errorMessage) return { icon: 'alert-circle-outline', tone: 'error', message: errorMessage };

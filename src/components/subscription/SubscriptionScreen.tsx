@@ -75,7 +75,7 @@ function SubscriptionView({ entitlement }: { entitlement: Entitlement }): ReactN
   return (
     <Screen navigation="close" headerActions={restoreButton} footer={footer}>
       <View style={styles.content}>
-        <View>
+        <View style={styles.heading}>
           <AppText role="heading" variant="display">
             {t(isPaid ? 'subscription.planTitle' : 'subscription.paywallTitle')}
           </AppText>
@@ -106,5 +106,6 @@ export function SubscriptionScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
+  heading: { gap: SPACING.xs },
   restoreButton: { flexShrink: 1 },
 });

@@ -78,10 +78,17 @@ export function TierCard({ offer, badge, isSelected, onSelect }: TierCardProps):
 
 const styles = StyleSheet.create({
   card: { gap: 2, padding: SPACING.md + 1, borderWidth: 1, borderRadius: RADII.card },
-  // The padding gives way to the wider border, so that the content stays in place.
+  // The padding shrinks as the border grows, so that the content does not move.
   selected: { padding: SPACING.md, borderWidth: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   price: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs, marginStart: 'auto' },
   details: { gap: 2, paddingStart: INDICATOR_SIZE + SPACING.sm },
 });

@@ -16,7 +16,7 @@ export function UsageChart({ days }: { days: UsageDay[] }): ReactNode {
   const { t } = useTranslation();
   const { colors, uiLanguage } = useAppearance();
   const maxCredits = Math.max(...days.map((day) => day.credits));
-  const formatDay = (day: UsageDay): string => formatDate(day.start, uiLanguage, 'D MMMM');
+  const formatDay = (day: UsageDay): string => formatDate(day.start, uiLanguage, 'll');
   const axisDays = days.filter((_day, index) => index === 0 || index === days.length - 1);
   const description = days
     .filter((day) => day.credits > 0)
@@ -63,5 +63,10 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   bar: { maxWidth: 28, borderRadius: 3 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  axis: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    justifyContent: 'space-between',
+  },
 });

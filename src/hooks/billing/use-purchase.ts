@@ -6,8 +6,9 @@ import type { PurchaseOutcome } from '@/services/billing/purchase-service';
 import type { PurchaseIssue } from '@/services/billing/purchase-sync';
 import { reportUnexpectedError } from '@/services/crash-reports/crash-reporter';
 import { getErrorCode } from '@contracts/errors';
-import type { Tier } from '@contracts/plans';
+import type { Plan, Tier } from '@contracts/plans';
 
+import { usePlan } from '../use-plan';
 import { useRuntime } from '../use-runtime';
 
 export interface PurchaseFlow {
@@ -21,12 +22,26 @@ export interface PurchaseFlow {
   issue: PurchaseIssue | null;
 }
 
+type PurchaseRequest = Tier | 'restore';
+
+/** A purchase that was left waiting counts as `subscribed` once its tier has become the plan. */
+function getCurrentOutcome(
+  outcome: PurchaseOutcome | undefined,
+  request: PurchaseRequest | undefined,
+  plan: Plan,
+): PurchaseOutcome | undefined {
+  if (outcome !== 'pending' && outcome !== 'unconfirmed') return outcome;
+  if (request === 'restore') return undefined;
+  return request === plan ? 'subscribed' : outcome;
+}
+
 export function usePurchase(): PurchaseFlow {
   const { t } = useTranslation();
   const { purchases, services } = useRuntime();
+  const { plan } = usePlan();
   const issue = useStore(purchases.store, (state) => state.issue);
   const { mutate, reset, isPending, variables, data, error } = useMutation({
-    mutationFn: (request: Tier | 'restore') =>
+    mutationFn: (request: PurchaseRequest) =>
       request === 'restore' ? purchases.restorePurchase() : purchases.buyTier(request),
     onError: (cause) => reportUnexpectedError(services.crashReporter, cause),
   });
@@ -37,7 +52,7 @@ export function usePurchase(): PurchaseFlow {
     clearOutcome: reset,
     isBuying: isPending && variables !== 'restore',
     isRestoring: isPending && variables === 'restore',
-    outcome: data,
+    outcome: getCurrentOutcome(data, variables, plan),
     errorMessage: error ? t(`errors.${getErrorCode(error)}`) : failureMessage,
     issue,
   };

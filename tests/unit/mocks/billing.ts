@@ -1,3 +1,7 @@
+import type { Entitlement, SubscriptionSummary } from '@contracts/entitlement';
+
+import { buildEntitlement } from '../../support/builders';
+
 export function createMockBilling() {
   return {
     store: 'app_store' as const,
@@ -13,4 +17,24 @@ export function createMockBilling() {
     subscribeToUpdates: jest.fn(),
     openSubscriptionManagement: jest.fn().mockResolvedValue(undefined),
   };
+}
+
+/** Tier 2, bought in the store of `createMockBilling`. */
+export function buildSubscribedEntitlement(
+  overrides: Partial<Entitlement> = {},
+  subscriptionOverrides: Partial<SubscriptionSummary> = {},
+): Entitlement {
+  return buildEntitlement({
+    plan: 'tier2',
+    periodStart: new Date(2098, 11, 15, 12).toISOString(),
+    periodEnd: new Date(2099, 0, 15, 12).toISOString(),
+    subscription: {
+      id: 'id',
+      store: 'app_store',
+      status: 'active',
+      nextTier: null,
+      ...subscriptionOverrides,
+    },
+    ...overrides,
+  });
 }
