@@ -1,6 +1,10 @@
 import type { Message } from '@contracts/messages';
+import { createSpeechSegments } from '@contracts/speech-text';
 
-// SEAM
+/** A client reads the result with one voice, so a source text in another language is left out. */
 export function createSpokenText(answer: Message): string {
-  return answer.text;
+  return createSpeechSegments(answer)
+    .filter(({ language }) => language === answer.language)
+    .map(({ text }) => text)
+    .join('\n');
 }
