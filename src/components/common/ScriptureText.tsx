@@ -14,6 +14,7 @@ interface ScriptureTextProps {
   color?: ColorToken;
   /** A smaller size, for long texts such as hadith. */
   isCompact?: boolean;
+  numberOfLines?: number;
   children: ReactNode;
 }
 
@@ -21,6 +22,7 @@ interface ScriptureTextProps {
 export function ScriptureText({
   color = 'onSurface',
   isCompact,
+  numberOfLines,
   children,
 }: ScriptureTextProps): ReactNode {
   const { colors } = useAppearance();
@@ -29,6 +31,7 @@ export function ScriptureText({
   return (
     <Text
       testID="scripture-text"
+      numberOfLines={numberOfLines}
       accessibilityLanguage="ar"
       maxFontSizeMultiplier={MAX_SCALE / arabicFontScale}
       style={{
