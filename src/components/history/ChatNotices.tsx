@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useChatState } from '@/hooks/chat/use-chat';
 import { useConversation } from '@/hooks/history/use-history';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -32,7 +33,7 @@ export function ChatNotices(): ReactNode {
     .filter(({ isShown }) => isShown)
     .map(({ icon, message }) => (
       <View key={icon} style={styles.notice}>
-        <Banner icon={icon} message={message} />
+        <Banner icon={icon} message={message} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
       </View>
     ));
 }

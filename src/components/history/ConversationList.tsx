@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -30,6 +30,12 @@ export function ConversationList({
   ...rowProps
 }: ListProps & { items: ListItem[] }): ReactNode {
   const [swipedId, setSwipedId] = useState<string | null>(null);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const searchedText = rowProps.terms?.join(' ');
+
+  useEffect(() => {
+    if (searchedText) listRef.current?.scrollToTop({ animated: false });
+  }, [searchedText]);
 
   function changeSwipedId(conversationId: string, isSwiped: boolean): void {
     if (isSwiped) setSwipedId(conversationId);
@@ -38,6 +44,7 @@ export function ConversationList({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.conversation.id)}
       getItemType={(item) => typeof item}

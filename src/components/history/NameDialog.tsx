@@ -30,7 +30,7 @@ export function NameDialog({
   onClose,
 }: NameDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: initialName },
   });
@@ -44,6 +44,7 @@ export function NameDialog({
     <Dialog
       isOpen
       title={title}
+      onShow={() => setFocus('name')}
       onClose={onClose}
       actions={[
         { label: t('common.cancel'), variant: 'outlined', onPress: onClose },
@@ -55,7 +56,7 @@ export function NameDialog({
         name="name"
         render={({ field, fieldState }) => (
           <TextField
-            autoFocus
+            ref={field.ref}
             selectTextOnFocus
             returnKeyType="done"
             label={t('history.nameLabel')}

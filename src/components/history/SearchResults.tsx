@@ -6,7 +6,7 @@ import { useHistorySearch } from '@/hooks/history/use-history-search';
 
 import { ConversationList } from './ConversationList';
 import type { SearchFieldProps } from './SearchField';
-import { ListSkeleton } from './SyncPlaceholder';
+import { ListSkeleton, SyncPlaceholder } from './SyncPlaceholder';
 
 export function SearchResults({
   query,
@@ -16,12 +16,14 @@ export function SearchResults({
   const { t } = useTranslation();
   const { terms, results, isComplete } = useHistorySearch(query);
   const noMatchState = (
-    <EmptyState
-      icon="magnify"
-      title={t('history.noMatchTitle')}
-      message={t('history.noMatchMessage')}
-      action={{ label: t('history.showAll'), onPress: () => onChangeQuery('') }}
-    />
+    <SyncPlaceholder collectionName="messages">
+      <EmptyState
+        icon="magnify"
+        title={t('history.noMatchTitle')}
+        message={t('history.noMatchMessage')}
+        action={{ label: t('history.showAll'), onPress: () => onChangeQuery('') }}
+      />
+    </SyncPlaceholder>
   );
   return (
     <ConversationList

@@ -8,16 +8,19 @@ import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { NameDialog } from '@/components/history/NameDialog';
 import { useProjectActions } from '@/hooks/projects/use-projects';
-import { useGoBack } from '@/hooks/use-go-back';
 import { getErrorCode } from '@contracts/errors';
 import type { Project } from '@contracts/projects';
 
-/** The header button that renames or deletes the open project. */
-export function ProjectMenu({ project }: { project: Project }): ReactNode {
+interface ProjectMenuProps {
+  project: Project;
+  onDeleted?: () => void;
+}
+
+/** A button with the menu and dialogs that rename or delete `project`. */
+export function ProjectMenu({ project, onDeleted }: ProjectMenuProps): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const { renameProject, deleteProject } = useProjectActions();
-  const deletion = useMutation({ mutationFn: deleteProject, onSuccess: goBack });
+  const deletion = useMutation({ mutationFn: deleteProject, onSuccess: onDeleted });
   const [overlay, setOverlay] = useState<'menu' | 'rename' | 'delete' | null>(null);
 
   function closeOverlay(): void {

@@ -12,6 +12,7 @@ import { SyncPlaceholder } from '@/components/history/SyncPlaceholder';
 import { useChatNavigation } from '@/hooks/chat/use-chat';
 import { useConversations } from '@/hooks/history/use-history';
 import { useCanEditProjects, useProject } from '@/hooks/projects/use-projects';
+import { useGoBack } from '@/hooks/use-go-back';
 
 import { ProjectMenu } from './ProjectMenu';
 import { ReadOnlyNotice } from './ProjectsUpgrade';
@@ -40,6 +41,7 @@ export function ProjectScreen(): ReactNode {
   );
   const canEdit = useCanEditProjects();
   const { startNewChat } = useChatNavigation();
+  const goBack = useGoBack();
   const isEmpty = conversations.length === 0;
 
   function startChat(): void {
@@ -54,7 +56,7 @@ export function ProjectScreen(): ReactNode {
         title={project.name}
         isContentTitle
         isScrollable={isEmpty}
-        headerActions={canEdit && <ProjectMenu project={project} />}
+        headerActions={canEdit && <ProjectMenu project={project} onDeleted={goBack} />}
         footer={
           canEdit ? (
             <Button icon="square-edit-outline" label={t('projects.newChat')} onPress={startChat} />

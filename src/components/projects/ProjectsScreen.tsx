@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -12,12 +13,14 @@ import { SyncPlaceholder } from '@/components/history/SyncPlaceholder';
 import { useConversations } from '@/hooks/history/use-history';
 import { useCanEditProjects, useProjectActions, useProjects } from '@/hooks/projects/use-projects';
 
+import { ProjectMenu } from './ProjectMenu';
 import { ProjectsIntroduction, ReadOnlyNotice } from './ProjectsUpgrade';
 
 function ProjectList(): ReactNode {
   const { t } = useTranslation();
   const projects = useProjects();
   const conversations = useConversations();
+  const canEdit = useCanEditProjects();
 
   if (projects.length === 0) {
     return (
@@ -32,17 +35,22 @@ function ProjectList(): ReactNode {
   }
   return (
     <Section>
-      {projects.map(({ id, name }) => (
-        <ListRow
-          key={id}
-          icon="folder-outline"
-          isContent
-          title={name}
-          description={t('projects.chatCount', {
-            count: conversations.filter(({ projectId }) => projectId === id).length,
-          })}
-          onPress={() => router.navigate(`/projects/${id}`)}
-        />
+      {projects.map((project) => (
+        <View key={project.id} style={styles.row}>
+          <View style={styles.link}>
+            <ListRow
+              icon="folder-outline"
+              isContent
+              title={project.name}
+              trailing={canEdit ? null : undefined}
+              description={t('projects.chatCount', {
+                count: conversations.filter(({ projectId }) => projectId === project.id).length,
+              })}
+              onPress={() => router.navigate(`/projects/${project.id}`)}
+            />
+          </View>
+          {canEdit && <ProjectMenu project={project} />}
+        </View>
       ))}
     </Section>
   );
@@ -85,3 +93,8 @@ export function ProjectsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  link: { flex: 1 },
+});

@@ -2,6 +2,8 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
+import { useResizeAnchor } from './use-resize-anchor';
+
 const END_TOLERANCE = 24;
 
 interface AutoScroll {
@@ -13,6 +15,7 @@ interface AutoScroll {
     | 'onScroll'
     | 'onContentSizeChange'
     | 'onLayout'
+    | 'onCommitLayoutEffect'
     | 'onScrollBeginDrag'
     | 'onScrollEndDrag'
   >;
@@ -32,6 +35,7 @@ export function useAutoScroll<Item>(
   );
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
   const isDraggingRef = useRef(false);
+  const { isResizing, updateAnchor, restoreAfterResize } = useResizeAnchor(listRef);
   const isFollowing = pausedRequestId !== requestId;
 
   function scrollToEnd(): void {
@@ -52,6 +56,7 @@ export function useAutoScroll<Item>(
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    if (isResizing(nativeEvent.contentSize.width)) return;
     const offset = nativeEvent.contentOffset.y;
     const contentHeight = nativeEvent.contentSize.height;
     const isAtEnd = contentHeight - offset - nativeEvent.layoutMeasurement.height <= END_TOLERANCE;
@@ -61,6 +66,12 @@ export function useAutoScroll<Item>(
     lastScrollRef.current = { offset, contentHeight };
     if (isAtEnd) setPausedRequestId(null);
     else if (hasScrolledUp) setPausedRequestId(requestId);
+    updateAnchor(isAtEnd ? null : offset);
+  }
+
+  function handleRowsMeasured(): void {
+    if (isFollowing) updateAnchor(null);
+    restoreAfterResize();
   }
 
   return {
@@ -74,6 +85,7 @@ export function useAutoScroll<Item>(
       onScroll: handleScroll,
       onContentSizeChange: followEnd,
       onLayout: followEnd,
+      onCommitLayoutEffect: handleRowsMeasured,
       onScrollBeginDrag: () => {
         isDraggingRef.current = true;
       },

@@ -57,5 +57,6 @@ export function useExcerpt({ conversation, match }: SearchResult, terms: string[
     gcTime: 0,
   });
   const message = page?.find(({ id }) => id === match?.messageId);
-  return message ? createExcerpt(getSearchableText(message), terms) : conversation.preview;
+  const excerpt = message && createExcerpt(getSearchableText(message), terms);
+  return excerpt && excerpt !== conversation.title ? excerpt : conversation.preview;
 }

@@ -5,7 +5,7 @@ import { stripMarkdown } from '@contracts/strip-markdown';
 import { getNormalizedWords, normalizeText } from '@contracts/text-normalization';
 
 const VERSE_REFERENCE_PATTERN = /\d+:\d+/g;
-const EXCERPT_WORDS = { beforeMatch: 3, total: 24 };
+const EXCERPT_WORDS = { beforeMatch: 3, min: 7, max: 24 };
 
 /** Returns the distinct normalized words of `query`. A verse reference such as 2:153 is one term. */
 export function parseSearchTerms(query: string): string[] {
@@ -27,13 +27,21 @@ export function getSearchableText({ role, text, sources, attachments, language }
   ].join('\n');
 }
 
-/** Returns one line of `text` that starts shortly before the first match of the longest term that occurs. */
+/** Returns the line of `text` with the most terms, from shortly before its first match. */
 export function createExcerpt(text: string, terms: string[]): string {
-  const words = text.trim().split(/\s+/);
-  const matchIndex = [...terms]
-    .sort((first, second) => second.length - first.length)
-    .map((term) => words.findIndex((word) => normalizeText(word).includes(term)))
-    .find((index) => index !== -1);
-  const start = Math.max(0, (matchIndex ?? 0) - EXCERPT_WORDS.beforeMatch);
-  return `${start > 0 ? '…' : ''}${words.slice(start, start + EXCERPT_WORDS.total).join(' ')}`;
+  function countTerms(part: string): number {
+    const normalizedPart = normalizeText(part);
+    return terms.filter((term) => normalizedPart.includes(term)).length;
+  }
+
+  const lines = text.split('\n');
+  const termCounts = lines.map(countTerms);
+  const line = lines[termCounts.indexOf(Math.max(...termCounts))] ?? '';
+  const words = line.trim().split(/\s+/);
+  const matchIndex = words.findIndex((word) => countTerms(word) > 0);
+  const start = Math.max(
+    0,
+    Math.min(matchIndex - EXCERPT_WORDS.beforeMatch, words.length - EXCERPT_WORDS.min),
+  );
+  return `${start > 0 ? '…' : ''}${words.slice(start, start + EXCERPT_WORDS.max).join(' ')}`;
 }

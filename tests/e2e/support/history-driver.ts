@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Plan } from '@contracts/plans';
@@ -27,7 +27,11 @@ export function createHistoryDriver({
 }) {
   const rows = page.getByTestId('conversation');
   const getRow = (title: string) => rows.filter({ hasText: title });
-  const openDrawer = () => app.getButton(t('history.openMenu')).click();
+
+  async function openDrawer() {
+    await app.openDrawer();
+    await expect(page.getByRole('navigation')).toBeInViewport({ ratio: 1 });
+  }
 
   return {
     rows,
