@@ -19,7 +19,7 @@ const STYLESHEET = `
 body { max-width: 45rem; margin: auto; padding: 1rem 1.25rem; font: 1rem/1.7 system-ui, sans-serif;
   background: var(--background); color: var(--text); overflow-wrap: break-word; }
 body:lang(ur) { line-height: 2.2; }
-header, footer { display: flex; flex-wrap: wrap; align-items: center; column-gap: 1.25rem; }
+header, nav, footer { display: flex; flex-wrap: wrap; align-items: center; column-gap: 1.25rem; }
 main { margin: 0.75rem 0; padding-bottom: 1rem; border-block: 1px solid var(--rule); }
 strong { flex-grow: 1; font-size: 1.375rem; color: var(--link); }
 strong, h1 { font-family: Georgia, serif; }
@@ -59,7 +59,7 @@ export function renderLegalPage(
     <style>${STYLESHEET}</style>
   </head>
   <body>
-    <header><strong>${escapeHtml(common.appName)}</strong>${pageLinks.join('')}</header>
+    <header><strong>${escapeHtml(common.appName)}</strong><nav>${pageLinks.join('')}</nav></header>
     <main><h1>${escapeHtml(title)}</h1>${sections.map(renderSection).join('')}</main>
     <footer>${UI_LANGUAGES.map(renderLanguageLink).join('')}</footer>
   </body>

@@ -6,14 +6,13 @@ import { ScrollView } from 'react-native';
 import { AiConsentDialog } from './AiConsentDialog';
 import { NoticeCard } from './NoticeCard';
 
-/** Replaces the composer while AI consent is withdrawn. */
+/** Shown in the chat while AI consent is withdrawn. It scrolls when the keyboard leaves too little room. */
 export function AiConsentCard(): ReactNode {
   const { t } = useTranslation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
-    <ScrollView bounces={false}>
+    <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
       <NoticeCard
-        icon="shield-off-outline"
         title={t('consent.askingPaused')}
         description={t('consent.askingPausedText')}
         actions={[

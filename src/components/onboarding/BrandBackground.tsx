@@ -13,9 +13,11 @@ import Svg, {
 import { BRAND_COLORS } from '@/constants/colors';
 
 const TILE_SIZE = 72;
-/** Two squares form an eight-pointed star, whose points meet those of the neighbouring tiles. */
-const TILE_PATH =
-  'M10.5 10.5H61.5V61.5H10.5ZM36 0 72 36 36 72 0 36ZM0 0 10.5 10.5M72 0 61.5 10.5M72 72 61.5 61.5M0 72 10.5 61.5';
+/** Two nested eight-pointed stars. The outer one touches its neighbours, which leaves crosses between. */
+const TILE_PATH = [
+  'M36 0 46.5 10.5H61.5V25.5L72 36 61.5 46.5V61.5H46.5L36 72 25.5 61.5H10.5V46.5L0 36 10.5 25.5V10.5H25.5Z',
+  'M22 22H50V50H22ZM36 16 56 36 36 56 16 36Z',
+].join('');
 
 /** Fills its parent with the brand gradient and a star pattern that fades out behind the centre. */
 export function BrandBackground(): ReactNode {

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
 import { SPACING } from '@/constants/layout';
+import { useAppearance } from '@/hooks/use-appearance';
 
 interface NoticeCardProps extends ListRowProps {
   actions: ButtonProps[];
@@ -12,8 +13,9 @@ interface NoticeCardProps extends ListRowProps {
 
 /** A card that explains the account's state and offers the next steps. */
 export function NoticeCard({ actions, ...rowProps }: NoticeCardProps): ReactNode {
+  const { colors } = useAppearance();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { borderColor: colors.primary }]}>
       <ListRow {...rowProps} />
       <View style={styles.actions}>
         {actions.map((action) => (

@@ -75,11 +75,11 @@ const styles = StyleSheet.create({
   form: {
     ...CONTENT_COLUMN,
     maxWidth: MAX_DIALOG_WIDTH,
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.md,
   },
   ageError: { paddingHorizontal: SPACING.sm },
-  footer: { paddingVertical: SPACING.sm },
+  footer: { paddingVertical: SPACING.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -36,7 +36,7 @@ export function AppearanceSection(): ReactNode {
             label={t('settings.textSize')}
             values={TEXT_SIZES}
             selectedValue={textSize}
-            formatValue={String}
+            formatValue={(value) => t(`settings.textSizes.${value}`)}
             onChange={(value) => updateSettings({ textSize: value })}
           />
         </View>

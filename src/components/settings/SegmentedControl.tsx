@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({
   formatValue,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors, uiLanguage } = useAppearance();
+  const { colors } = useAppearance();
   return (
     <View
       role="radiogroup"
@@ -44,7 +44,6 @@ export function SegmentedControl<Value extends string>({
               variant="secondary"
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'primary' : 'onSurface'}
-              language={uiLanguage}
               isCentered
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >

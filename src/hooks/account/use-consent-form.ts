@@ -15,7 +15,6 @@ type Statement = z.infer<typeof statementSchema>;
 interface ConsentForm {
   statements: Statement[];
   acceptedStatements: Statement[];
-  isFirstConsent: boolean;
   hasError: boolean;
   isSubmitting: boolean;
   setIsAccepted: (statement: Statement, isAccepted: boolean) => void;
@@ -42,7 +41,6 @@ export function useConsentForm(): ConsentForm {
   return {
     statements,
     acceptedStatements: field.value,
-    isFirstConsent: consents.length === 0,
     hasError: fieldState.invalid,
     isSubmitting: grant.isPending,
     setIsAccepted(statement, isAccepted) {
