@@ -21,17 +21,17 @@ import {
 const OUTPUT_DIRECTORY = '.local/corpus';
 
 /** The code and the pinned packages that decide a corpus's content. */
-const BUILD_INPUT_DIRECTORIES = ['scripts/corpus', 'dev/corpus', 'dev/corpus/sample'];
-const BUILD_INPUT_FILES = [
-  'package.json',
-  'contracts/text-normalization.ts',
-  'functions/src/retrieval/search-terms.ts',
-  'functions/src/retrieval/stemming.ts',
+const BUILD_INPUT_DIRECTORIES = [
+  'scripts/corpus',
+  'dev/corpus',
+  'functions/src/corpus',
+  'functions/src/retrieval',
 ];
+const BUILD_INPUT_FILES = ['package.json', 'contracts/text-normalization.ts'];
 
 function computeFingerprint(sourcePaths: string[]): string {
   const inputPaths = BUILD_INPUT_DIRECTORIES.flatMap((directory) =>
-    readdirSync(directory)
+    readdirSync(directory, { recursive: true, encoding: 'utf8' })
       .filter((fileName) => /(?<!\.test)\.(ts|json)$/.test(fileName))
       .map((fileName) => path.join(directory, fileName)),
   );

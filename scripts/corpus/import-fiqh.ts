@@ -94,7 +94,7 @@ function createEntry(question: z.infer<typeof questionSchema>, context: Question
     searchFields: {
       title: text,
       text: [...(topic.path[language] ?? []), ...positions.map((view) => view.text)].join('\n'),
-      commentary: [...schoolReferences.map(({ note }) => note), ...question.evidence].join('\n'),
+      commentary: question.evidence.flatMap((key) => key.split('quran:').slice(1)).join('\n'),
     },
   };
 }

@@ -49,7 +49,7 @@ function readEntries(files: SourceFiles, fileName: string, attribution: string):
         schoolReferences: [],
       },
       searchFields: {
-        title: `${title}\n${category}`,
+        title: `${title}\n${category} supplication`,
         text: isArabic ? englishRow.arabic : translation,
         commentary: note,
       },
@@ -57,17 +57,21 @@ function readEntries(files: SourceFiles, fileName: string, attribution: string):
   });
 }
 
-/** A supplication is listed once per occasion. The first listing is kept, and found by every title. */
+/**
+ * The remembrances for morning, evening and after prayer overlap. The first listing is kept, and
+ * found by every title. In the daily category, one wording may belong to different occasions.
+ */
 function mergeDuplicates(entries: Entry[]): Entry[] {
-  const entriesByWording = new Map<string, Entry>();
+  const entriesByKey = new Map<string, Entry>();
   for (const entry of entries) {
-    const arabic = entry.source.kind === 'dua' ? entry.source.arabic : '';
-    const key = [entry.language, ...getNormalizedWords(arabic)].join();
-    const firstEntry = entriesByWording.get(key);
-    if (firstEntry) firstEntry.searchFields.title += `\n${entry.searchFields.title}`;
-    else entriesByWording.set(key, entry);
+    const { language, source, searchFields } = entry;
+    const isMergeable = source.kind === 'dua' && !source.id.startsWith('dua:daily');
+    const key = [language, isMergeable ? getNormalizedWords(source.arabic) : source.id].join();
+    const firstEntry = entriesByKey.get(key);
+    if (firstEntry) firstEntry.searchFields.title += `\n${searchFields.title}`;
+    else entriesByKey.set(key, entry);
   }
-  return [...entriesByWording.values()];
+  return [...entriesByKey.values()];
 }
 
 export function importSupplications(files: SourceFiles): ImportedEntries {

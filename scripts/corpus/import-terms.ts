@@ -35,7 +35,7 @@ export function importTerms(files: SourceFiles): Entry[] {
         language,
         source: { kind: 'term', id: `term:${id}`, language, term, arabic, definition, attribution },
         details: { footnotes: null, commentary: null, schoolReferences },
-        searchFields: { title: `${term}\n${arabic}`, text: '', commentary: definition },
+        searchFields: { title: `${term}\n${arabic}`, text: '', commentary: '' },
       };
     }),
   );

@@ -22,6 +22,16 @@ const catalogueSchema = z.object({
   ),
 });
 
+/** The only HTML in the editions. It is formatting, so replacing it alters no word. */
+const HTML_REPLACEMENTS = { '<b>': '', '</b>': '', '<br />': '\n', '&nbsp;': ' ', '&gt;': '>' };
+
+function convertHtml(text: string): string {
+  return Object.entries(HTML_REPLACEMENTS).reduce(
+    (result, [html, replacement]) => result.replaceAll(html, replacement),
+    text,
+  );
+}
+
 export function importTranslations(files: SourceFiles): VerseEdition[] {
   const publisher = files.credit ?? 'QuranEnc.com';
   const catalogue = files
@@ -37,7 +47,7 @@ export function importTranslations(files: SourceFiles): VerseEdition[] {
       .map(({ chapter, verse, text, footnotes }) =>
         DEFECTIVE_VERSES.includes(`${key} ${chapter}:${verse}`)
           ? null
-          : { text, footnotes: footnotes || null },
+          : { text: convertHtml(text), footnotes: footnotes ? convertHtml(footnotes) : null },
       );
     return {
       edition: {

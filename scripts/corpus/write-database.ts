@@ -4,12 +4,15 @@ import Database from 'libsql';
 
 import type { ImportedData } from './imported-data';
 import { insertRows } from './insert-rows';
+import { computeEntryPriors, computeVersePriors } from './priors';
 import { writeSearchIndexes } from './write-search-indexes';
 
 const VERSION_LENGTH = 12;
 
 const SCHEMA = `
-  CREATE TABLE metadata (version TEXT NOT NULL, editions_json TEXT NOT NULL);
+  CREATE TABLE metadata (
+    version TEXT NOT NULL, editions_json TEXT NOT NULL, priors_json TEXT NOT NULL
+  );
   CREATE TABLE verses (
     verse_index INTEGER PRIMARY KEY, arabic TEXT NOT NULL, plain_arabic TEXT NOT NULL
   );
@@ -66,10 +69,13 @@ function writeEntries(database: Database.Database, { entries }: ImportedData): s
 }
 
 export function writeDatabase(data: ImportedData, databasePath: string): void {
+  const priors = { verses: computeVersePriors(data), entries: computeEntryPriors(data) };
   const database = new Database(databasePath);
   try {
     database.exec(`PRAGMA journal_mode = OFF; BEGIN; ${SCHEMA}`);
-    insertRows(database, 'metadata', [[computeVersion(data), JSON.stringify(data.editions)]]);
+    insertRows(database, 'metadata', [
+      [computeVersion(data), JSON.stringify(data.editions), JSON.stringify(priors)],
+    ]);
     writeVerses(database, data);
     writeSearchIndexes(database, data, writeEntries(database, data));
     database.exec('COMMIT');

@@ -2,6 +2,7 @@ import type Database from 'libsql';
 
 import { UI_LANGUAGES, type UiLanguage } from '@contracts/languages';
 import { getIndexName } from '@functions/corpus/search-index';
+import { tokenizeQuery } from '@functions/retrieval/query-tokens';
 import { createIndexAnalyzer } from '@functions/retrieval/search-terms';
 
 import type { ImportedData, SearchFields } from './imported-data';
@@ -11,21 +12,31 @@ type Documents = Map<number, SearchFields>;
 
 function getVerseDocuments(data: ImportedData, language: UiLanguage): Documents {
   const editions = data.verseEditions.filter(({ edition }) => edition.language === language);
-  const joinTexts = (kind: string, verseIndex: number): string =>
+  const joinTexts = (kind: string, field: 'text' | 'footnotes', verseIndex: number): string =>
     editions
       .filter(({ edition }) => edition.kind === kind)
-      .map(({ verses }) => verses[verseIndex]?.text)
+      .map(({ verses }) => verses[verseIndex]?.[field])
       .join('\n');
   return new Map(
     data.verses.map(({ plainArabic }, verseIndex) => [
       verseIndex,
       {
         title: '',
-        text: language === 'ar' ? plainArabic : joinTexts('translation', verseIndex),
-        commentary: joinTexts('tafsir', verseIndex),
+        text: language === 'ar' ? plainArabic : joinTexts('translation', 'text', verseIndex),
+        // English has no tafsir, but its footnotes are short and explain the verse.
+        commentary:
+          language === 'en'
+            ? joinTexts('translation', 'footnotes', verseIndex)
+            : joinTexts('tafsir', 'text', verseIndex),
       },
     ]),
   );
+}
+
+/** A supplication without an Arabic title gets the Arabic terms for the concepts in its English one. */
+function createArabicFields(englishTitle: string, text: string): SearchFields {
+  const terms = tokenizeQuery(englishTitle, 'en').map(({ concept }) => concept?.ar);
+  return { title: [...new Set(terms)].join('\n'), text, commentary: '' };
 }
 
 function getEntryDocuments(
@@ -36,9 +47,8 @@ function getEntryDocuments(
   const fieldsById = new Map<string, SearchFields>();
   for (const { source, searchFields, language: entryLanguage } of entries) {
     if (entryLanguage === language) fieldsById.set(source.id, searchFields);
-    // A supplication without an Arabic title is still found by its wording.
     else if (language === 'ar' && source.kind === 'dua' && !fieldsById.has(source.id))
-      fieldsById.set(source.id, { title: '', text: source.arabic, commentary: '' });
+      fieldsById.set(source.id, createArabicFields(searchFields.title, source.arabic));
   }
   return new Map(
     sourceIds.flatMap((sourceId, entryIndex) => {

@@ -3,26 +3,31 @@ import type { Edition, LibrarySource, SourceDetails } from '@contracts/sources';
 
 import { openDatabase, type QueryRows } from './database';
 import { readQuranDetails, readQuranSource, readVerses, type Verse } from './read-verses';
-import { type Collection, matchIndex, type Postings } from './search-index';
-import { getSurahName } from './surah-names';
-import { SURAH_TABLE } from './surah-table';
-import { getVerseId, isValidVerseRange, parseVerseId, type VerseRange } from './verse-range';
+import { type Collection, createSearchIndex, type SearchIndex } from './search-index';
+import {
+  getVerseId,
+  isValidVerseRange,
+  parseVerseId,
+  VERSE_KEYS,
+  type VerseRange,
+} from './verse-range';
 
 export interface Corpus {
   version: string;
   /** Returns the source with its translation in `language` (else English), or null for an unknown ID. */
   getSource: (sourceId: string, language: string) => LibrarySource | null;
   getSourceDetails: (sourceId: string, language: string) => SourceDetails | null;
-  listSurahs: (language: string) => { number: number; name: string; verseCount: number }[];
   /** Returns the verses of `range`; without one, all 6,236 in order. */
   listVerses: (range?: VerseRange) => Verse[];
   /** Returns the Arabic of every hadith and supplication. */
   listArabicTexts: () => { sourceId: string; arabic: string }[];
   listEditions: () => Edition[];
-  matchIndex: (collection: Collection, language: UiLanguage, expression: string) => Postings;
-  /** Returns the ID of the source with the row ID `rowId` in a search index. */
-  getSourceId: (collection: Collection, rowId: number) => string;
+  matchIndex: (collection: Collection, language: UiLanguage, expression: string) => unknown[];
+  verseSearchIndex: SearchIndex;
+  entrySearchIndex: SearchIndex;
 }
+
+type Metadata = Record<'version' | 'editions_json' | 'priors_json', string>;
 
 const corpusByPath = new Map<string, Corpus>();
 
@@ -49,13 +54,12 @@ function parseValidRange(sourceId: string): VerseRange | null {
 
 function createCorpus(corpusPath: string): Corpus {
   const queryRows = openDatabase(corpusPath);
-  const [metadata] = queryRows<{ version: string; editions_json: string }>(
-    'SELECT version, editions_json FROM metadata',
-  );
+  const [metadata] = queryRows<Metadata>('SELECT * FROM metadata');
   if (!metadata) throw new Error(`corpusPath ${corpusPath} has no metadata row`);
   const entryIds = queryRows<{ id: string }>(
     'SELECT source_id AS id FROM entries ORDER BY entry_index',
-  );
+  ).map(({ id }) => id);
+  const priors: Record<Collection, number[]> = JSON.parse(metadata.priors_json);
 
   return {
     version: metadata.version,
@@ -72,19 +76,18 @@ function createCorpus(corpusPath: string): Corpus {
       if (range) return readQuranDetails(queryRows, range, language);
       return readEntry(queryRows, 'details_json', sourceId, language);
     },
-    listSurahs: (language) =>
-      SURAH_TABLE.map(([verseCount], index) => ({
-        number: index + 1,
-        name: getSurahName(index + 1, language),
-        verseCount,
-      })),
     listVerses: (range) => readVerses(queryRows, range),
     listArabicTexts: () =>
       queryRows('SELECT source_id AS sourceId, arabic FROM entries WHERE arabic IS NOT NULL'),
+    matchIndex: (c, l, e) => queryRows(`SELECT rowid FROM ${c}_index_${l}(?)`, e),
     listEditions: () => JSON.parse(metadata.editions_json),
-    matchIndex: (...parameters) => matchIndex(queryRows, ...parameters),
-    getSourceId: (collection, rowId) =>
-      collection === 'verses' ? getVerseId(rowId) : (entryIds[rowId]?.id ?? ''),
+    verseSearchIndex: createSearchIndex(
+      queryRows,
+      'verses',
+      [...VERSE_KEYS.keys()].map(getVerseId),
+      priors.verses,
+    ),
+    entrySearchIndex: createSearchIndex(queryRows, 'entries', entryIds, priors.entries),
   };
 }
 

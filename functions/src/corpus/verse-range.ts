@@ -59,3 +59,9 @@ export function getVerseId(verseIndex: number): string {
   if (!key) throw new RangeError(`verseIndex must be in 0..6235, received ${verseIndex}`);
   return `quran:${key.surahNumber}:${key.verseNumber}`;
 }
+
+/** Returns the indexes of the verses that `sourceId` names, or none if it names no verse. */
+export function expandVerseId(sourceId: string): number[] {
+  const range = parseVerseId(sourceId);
+  return range ? getVerseIndexes(range) : [];
+}

@@ -1,7 +1,7 @@
 import { formatSourceTag } from '@contracts/answer-tags';
+import { stripFootnoteMarks } from '@contracts/source-references';
 import type { LibrarySource, Source } from '@contracts/sources';
 
-import { FOOTNOTE_MARK_PATTERN } from './search-terms';
 import type { Corpus } from '../corpus/corpus';
 import { parseVerseId } from '../corpus/verse-range';
 import { countTokens } from '../models/count-tokens';
@@ -36,8 +36,7 @@ function getSourceText(corpus: Corpus, source: LibrarySource): string {
 }
 
 export function createPassage(corpus: Corpus, source: LibrarySource): Passage {
-  const promptText = getSourceText(corpus, source)
-    .replace(FOOTNOTE_MARK_PATTERN, '')
+  const promptText = stripFootnoteMarks(getSourceText(corpus, source))
     .replace(ARABIC_MARKS, '')
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,27 +1,65 @@
-import type { Source } from '@contracts/sources';
+import type { LibrarySource } from '@contracts/sources';
 
+import { analyzeQuery, type SearchQuery } from './analyze-query';
+import { readDistinctSources } from './distinct-sources';
+import { countPassageTokens, createPassage, type Passage, truncatePassage } from './format-passage';
+import { selectSources } from './select-sources';
 import type { Corpus } from '../corpus/corpus';
 
-export interface RetrievalQuery {
-  question: string;
-  /** Gives a short follow-up its topic when the rewrite returned no terms. */
-  previousQuestion: string | null;
-  language: string;
-  /** Untrusted model output; empty after a failed rewrite. */
-  searchTerms: string[];
-  /** Untrusted model output, such as "2:183". */
-  verseReferences: string[];
+export type { Passage };
+
+export interface RetrievalQuery extends SearchQuery {
   /** Covers each passage's line in the prompt: its tag, a space and `promptText`. */
   tokenBudget: number;
 }
 
-export interface Passage {
-  source: Source;
-  /** One line, in one language, without vowelled Arabic. */
-  promptText: string;
+const MAX_COUNT_BY_KIND = { quran: 5, fiqh: 3, hadith: 3, dua: 2, term: 2 };
+
+/** A verse is cut later than other texts, because its end often holds the exception. */
+const MAX_VERSE_TOKENS = 300;
+const MAX_ENTRY_TOKENS = 170;
+
+function interleaveLists<Item>(lists: Item[][]): Item[] {
+  const maxLength = Math.max(...lists.map(({ length }) => length));
+  return Array.from({ length: maxLength }, (_, rank) =>
+    lists.flatMap((list) => list[rank] ?? []),
+  ).flat();
 }
 
-// SEAM
-export function retrievePassages(_corpus: Corpus, _query: RetrievalQuery): Passage[] {
-  return [];
+/** Takes passages in order, and skips one that does not fit. */
+function fillBudget(passages: Passage[], tokenBudget: number): Passage[] {
+  let remainingTokens = tokenBudget;
+  return passages.filter((passage) => {
+    const tokenCount = countPassageTokens(passage);
+    if (tokenCount > remainingTokens) return false;
+    remainingTokens -= tokenCount;
+    return true;
+  });
+}
+
+/** Returns the verses that the question names, then the best matches of every kind. */
+export function retrievePassages(corpus: Corpus, query: RetrievalQuery): Passage[] {
+  const { language, tokenBudget } = query;
+  const analyzedQuery = analyzeQuery(query);
+  const explicitSources = [...new Set(analyzedQuery.explicitIds)].flatMap(
+    (sourceId) => corpus.getSource(sourceId, language) ?? [],
+  );
+  const matchedSources = selectSources(corpus, analyzedQuery).map(({ kind, sourceIds }) =>
+    readDistinctSources(corpus, {
+      sourceIds,
+      language,
+      maxCount: MAX_COUNT_BY_KIND[kind],
+      excludedSources: explicitSources,
+    }),
+  );
+
+  function getMaxTokenCount(source: LibrarySource): number {
+    if (explicitSources.includes(source)) return tokenBudget / explicitSources.length;
+    return source.kind === 'quran' ? MAX_VERSE_TOKENS : MAX_ENTRY_TOKENS;
+  }
+  // The kinds take turns, so that none uses up the budget.
+  const passages = [...explicitSources, ...interleaveLists(matchedSources)].flatMap(
+    (source) => truncatePassage(createPassage(corpus, source), getMaxTokenCount(source)) ?? [],
+  );
+  return fillBudget(passages, tokenBudget);
 }

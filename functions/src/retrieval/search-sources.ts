@@ -1,5 +1,7 @@
 import { isUiLanguage } from '@contracts/languages';
 
+import { listBestRows } from './match-tokens';
+import { addPostings } from './score-tokens';
 import { splitWords } from './search-terms';
 import { stemWord } from './stemming';
 import type { Corpus } from '../corpus/corpus';
@@ -11,23 +13,30 @@ export interface SourceSearch {
   limit: number;
 }
 
-/** Returns the IDs of the sources whose own wording is closest to `text`, best first. */
+const MAX_TERM_COUNT = 40;
+
+/** Returns the IDs of the sources whose own wording is closest to `text` by BM25, best first. */
 export function searchSources(corpus: Corpus, search: SourceSearch): string[] {
+  const { text, kinds, limit } = search;
   const language = isUiLanguage(search.language) ? search.language : 'en';
-  const terms = new Set(splitWords(search.text, language).map((word) => stemWord(word, language)));
-  if (terms.size === 0) return [];
-  const expression = `text: (${[...terms]
-    .slice(0, 40)
-    .map((term) => `"${term}"`)
-    .join(' OR ')})`;
-  return (['verses', 'entries'] as const)
-    .flatMap((collection) =>
-      corpus
-        .matchIndex(collection, language, expression)
-        .map(([rowId, score]) => ({ sourceId: corpus.getSourceId(collection, rowId), score })),
-    )
-    .filter(({ sourceId }) => search.kinds.some((kind) => sourceId.startsWith(kind)))
+  const stems = new Set(splitWords(text, language).map((word) => stemWord(word, language)));
+  const terms = [...stems].slice(0, MAX_TERM_COUNT);
+  const searchIndexes = new Set(
+    kinds.map((kind) => (kind === 'quran' ? corpus.verseSearchIndex : corpus.entrySearchIndex)),
+  );
+
+  return [...searchIndexes]
+    .flatMap(({ sourceIds, readPostings }) => {
+      const scores = new Float32Array(sourceIds.length);
+      for (const term of terms)
+        addPostings(scores, readPostings({ language, term, isTextOnly: true }), 1);
+      return listBestRows(scores, 0).map((rowId) => ({
+        sourceId: sourceIds[rowId] ?? '',
+        score: scores[rowId] ?? 0,
+      }));
+    })
+    .filter(({ sourceId }) => kinds.some((kind) => sourceId.startsWith(kind)))
     .sort((first, second) => second.score - first.score)
-    .slice(0, search.limit)
+    .slice(0, limit)
     .map(({ sourceId }) => sourceId);
 }
