@@ -25,6 +25,8 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/unit/setup.ts'],
     moduleNameMapper: {
+      // Metro follows the package's `react-native` field. The worklets of its `main` build are broken.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@contracts/(.*)$': '<rootDir>/contracts/$1',
     },
