@@ -50,3 +50,9 @@ export function getRemainingDayCount(entitlement: Entitlement, now: Date): numbe
 export function getOngoingSubscription({ subscription }: Entitlement): SubscriptionSummary | null {
   return subscription && subscription.status !== 'ended' ? subscription : null;
 }
+
+/** Returns true when a paid period has ended and the store has not yet been asked about it. */
+export function isRenewalDue(entitlement: Entitlement, now: Date): boolean {
+  const isPaid = tierSchema.safeParse(entitlement.plan).success;
+  return isPaid && entitlement.status === 'active' && now >= new Date(entitlement.periodEnd);
+}

@@ -1,15 +1,8 @@
 import type { Account } from '@contracts/account';
-import { type Entitlement, entitlementSchema } from '@contracts/entitlement';
-import { tierSchema } from '@contracts/plans';
+import { type Entitlement, entitlementSchema, isRenewalDue } from '@contracts/entitlement';
 
 import { readConsents } from './consents';
 import type { UserContext } from '../http/authenticate';
-
-/** Returns true when a paid period has ended and the store has not yet been asked about it. */
-export function isRenewalDue(entitlement: Entitlement, now: Date): boolean {
-  const isPaid = tierSchema.safeParse(entitlement.plan).success;
-  return isPaid && entitlement.status === 'active' && now >= new Date(entitlement.periodEnd);
-}
 
 export async function readStoredEntitlement({ refs }: UserContext): Promise<Entitlement> {
   return entitlementSchema.parse((await refs.entitlement.get()).data());

@@ -3,13 +3,13 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { ChatRequest } from '@contracts/chat';
 import type { Consent } from '@contracts/consents';
 import { type Conversation, conversationSchema } from '@contracts/conversations';
-import { type Entitlement, entitlementSchema } from '@contracts/entitlement';
+import { type Entitlement, entitlementSchema, isRenewalDue } from '@contracts/entitlement';
 import { AppError } from '@contracts/errors';
 import { type Message, messageSchema } from '@contracts/messages';
 
 import { isLeaseExpired, type Lease, leaseSchema, releaseExpiredLease } from './lease';
 import { readConsents } from '../accounts/consents';
-import { isRenewalDue, readEntitlement } from '../accounts/read-account';
+import { readEntitlement } from '../accounts/read-account';
 import { readDocuments } from '../firestore/read-documents';
 import { isLiveAccount } from '../firestore/user-refs';
 import type { UserContext } from '../http/authenticate';

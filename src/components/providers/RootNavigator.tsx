@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SourceSheet } from '@/components/chat/sources/SourceSheet';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { useRenewalRefresh } from '@/hooks/billing/use-renewal-refresh';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useAccessLevel } from '@/hooks/use-session';
 
@@ -11,6 +12,7 @@ import { ROUTE_ACCESS } from './route-access';
 export function RootNavigator(): ReactNode {
   const accessLevel = useAccessLevel();
   const { colors, isDark, direction } = useAppearance();
+  useRenewalRefresh();
   const theme: Theme = {
     ...DefaultTheme,
     dark: isDark,
