@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Logo } from '@/components/common/Logo';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { useQuestionActions } from '@/hooks/chat/use-question-actions';
+import { useHasAllConsents } from '@/hooks/use-session';
 
 const STARTERS = [
   { id: 'wudu', icon: 'water-outline' },
@@ -20,6 +21,7 @@ const STARTERS = [
 export function StarterQuestions(): ReactNode {
   const { t } = useTranslation();
   const { sendQuestion } = useQuestionActions();
+  const mayAsk = useHasAllConsents();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.greeting}>
@@ -31,20 +33,21 @@ export function StarterQuestions(): ReactNode {
           {t('chat.greetingPrompt')}
         </AppText>
       </View>
-      {STARTERS.map(({ id, icon }) => {
-        const question = t(`starters.${id}.question`);
-        return (
-          <Card key={id}>
-            <ListRow
-              icon={icon}
-              title={question}
-              description={t(`starters.${id}.topic`)}
-              trailing={null}
-              onPress={() => sendQuestion(question)}
-            />
-          </Card>
-        );
-      })}
+      {mayAsk &&
+        STARTERS.map(({ id, icon }) => {
+          const question = t(`starters.${id}.question`);
+          return (
+            <Card key={id}>
+              <ListRow
+                icon={icon}
+                title={question}
+                description={t(`starters.${id}.topic`)}
+                trailing={null}
+                onPress={() => sendQuestion(question)}
+              />
+            </Card>
+          );
+        })}
     </ScrollView>
   );
 }

@@ -7,15 +7,14 @@ import { CrisisHelpCard } from '@/components/crisis/CrisisHelpCard';
 import { AiConsentCard } from '@/components/onboarding/AiConsentCard';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import { useAccount } from '@/hooks/use-session';
-import { hasAllConsents } from '@contracts/consents';
+import { useHasAllConsents } from '@/hooks/use-session';
 
 import { Composer } from './Composer';
 
 /** Everything below the messages: the help card, the consent card, the composer and the disclaimer. */
 export function ComposerArea({ hasMessages }: { hasMessages: boolean }): ReactNode {
   const { t } = useTranslation();
-  const mayAsk = hasAllConsents(useAccount()?.consents ?? []);
+  const mayAsk = useHasAllConsents();
   return (
     <View style={styles.area}>
       <CrisisHelpCard />
