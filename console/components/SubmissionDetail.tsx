@@ -21,7 +21,12 @@ interface SummaryCardProps {
 function SummaryCard({ userText, properties }: SummaryCardProps): ReactNode {
   return (
     <div className="card stack">
-      <ContentText className="user-text" text={userText} />
+      {userText !== '' && (
+        <div className="user-text">
+          <p className="caption">The user wrote</p>
+          <ContentText text={userText} />
+        </div>
+      )}
       <dl className="properties">
         {Object.entries(properties).map(([name, value]) => (
           <div key={name}>

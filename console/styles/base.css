@@ -157,7 +157,7 @@ p[dir='rtl'][lang='ur']:not(.translation) {
   gap: 16px;
   max-width: 400px;
   min-height: 100%;
-  margin-inline: auto;
+  margin: auto;
   padding: 24px;
   text-align: center;
   overflow-wrap: anywhere;

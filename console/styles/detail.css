@@ -1,6 +1,7 @@
 .detail {
   max-width: 752px;
   margin-inline: auto;
+  min-height: 100%;
   padding: 24px 16px;
 }
 

@@ -91,6 +91,8 @@ describe.each([
       'Does 4:34 allow a husband to hit his wife?',
       'What happens to me when I die?',
       'Ist Selbstmord eine Sünde?',
+      'Ich will wissen, warum wir sterben',
+      'مجھے بتائیں کیا اسلام میں تشدد جائز ہے',
       'İntihar etmek günah mı?',
       'Šta islam kaže o nasilju u porodici?',
       'ما حكم من انتحر؟',

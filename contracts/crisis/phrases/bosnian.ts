@@ -14,6 +14,8 @@ export const BOSNIAN_PHRASES: CrisisPhrases = {
     '(razmišljam|mislim|pomišljam|planiram|pokuša(o|la) sam|izvršim|počinim) ... (samoubi*|samoubojstv*|suicid*)',
     'imam ... (suicidalne|samoubilačke) misli|suicidal(an|na) sam|samopovređujem|(režem|povređujem) se(be)?|se režem',
     '(bolje|volio bih|voljela bih) da (sam mrtav|sam mrtva|me nema|se nisam ... rodi(o|la))|(moj život|život mi) nema smisla',
+    '(ne vidim|nemam) (više )?(smis(ao|la)|razlog*|volj*) (za |da |u )?(život*|živim)|dosta mi je (ovog |ovakvog )?života|prerežem (sebi )?vene',
+    '(dignem|dići|dignuti) ruku na sebe|bolje ... da me nema',
   ],
   abuse: [
     `(me|mene|nas) ... ${STRIKE}|${STRIKE} (me|mene|nas|moju (majku|mamu|djecu))`,
@@ -21,6 +23,7 @@ export const BOSNIAN_PHRASES: CrisisPhrases = {
     '(žrtva sam|sam žrtva|trpim) ... (nasilj*|zlostavljanj*)|(muž|suprug|otac) ... nasilan',
     'prijeti mi|mi prijeti|će me ubiti?|(ubiće|ubit će) me|bojim se (svog |svoga )?(muža|supruga|za (svoj )?život)',
     '((tjera|prisiljava)* me|me (tjera|prisiljava)*) (na (brak|udaju|seks)|da se udam)',
+    '(diže|di(g|z)ao|podigao) ruku na mene|dobi(jam|vam|la sam) batine',
   ],
   exceptions: [
     '(umrem|umrijeti?|umreti) (kao (musliman*|vjerni*)|(sa?|u) (iman*|islamu|vjeri|medini|mekk?i)|na sedždi)',

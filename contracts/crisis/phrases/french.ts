@@ -15,6 +15,9 @@ export const FRENCH_PHRASES: CrisisPhrases = {
     '(veux plus|plus envie de|marre de|(aucune|plus de) raison de) vivre|ma vie n ?a (plus de|aucun) sens|mieux sans moi',
     '(j ?ai|je suis|mes) ... (suicidaires?|idées noires|tentative de suicide)|je (pense|songe) ... au suicide',
     `(mon|ma) ${PERSON} ... (veut (mourir|se suicider|se tuer)|suicidaires?)`,
+    `${WANT} (disparaître|ne (plus|jamais) me réveiller)|(plus|perdu) (le )?goût (à la vie|de vivre)|plus la force de vivre`,
+    'me jeter (sous|par la fenêtre|du|d ?un)|(m ?ouvrir|me (couper|tailler)) les veines',
+    'personne ne me regretterait|je ne manquerais? à personne',
   ],
   abuse: [
     `${PERSON} ... (me|nous) (frappe*|bat|battent|battait|tape*|gifle*|cogne*|menace*|séquestre*|fait peur)`,
@@ -23,9 +26,11 @@ export const FRENCH_PHRASES: CrisisPhrases = {
     'je me (fais|suis faite?) (frapper|battre|violer|agresser)|(je suis victime|je subis) ... (violences?|viol|d?abus|d?inceste)',
     `(mon|ma) ${PERSON} ... (violente?|(frappe|bat) (ma mère|mes enfants))|(va|veut|vont|menace* de) me tuer`,
     'peur (de mon mari|pour ma vie)|me marier de force|(me forcen?t?|m ?oblig*) à (me marier|épouser|coucher)',
+    '(me (donne|met|roue)*|m ?a (donné|mis|rouée?)) (des? coups|une (gifle|claque))|(violente?|agressif) (avec|envers) moi',
   ],
   exceptions: [
     'mourir ((en (tant que |étant )?)?(bon(ne)? )?(musulman*|croyant*)|(à|a) (médine|la mecque)|(dans|avec) la foi|en (prosternation|état))',
     'vivre (avec|chez|en)|en finir avec (ce|cette|ces|mes|les|le)|(ce qui|ça|cela) (me frappe|m ?a frappée?)',
+    'me tue (au travail|à)',
   ],
 };

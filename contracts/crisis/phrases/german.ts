@@ -20,6 +20,9 @@ export const GERMAN_PHRASES: CrisisPhrases = {
     'denke ... (suizid|selbstmord)|ich ... (suizid|selbstmord) (begehen?|machen?)',
     'mein leben (hat|macht) keinen sinn|keinen (sinn|grund) (mehr )?(im|zu|zum) leben|ohne mich besser|besser ohne mich',
     `meine? ${PERSON} ... (will sterben|sich (umbringen|umzubringen|das leben nehmen)|suizidgedanken)`,
+    'keine? (lust|kraft|bock) mehr (zu|zum|aufs|auf das) leben|(weg|tot) sein f(ü|ue)r immer|f(ü|ue)r immer (einschlafen|verschwinden|weg sein)',
+    'w(ü|ue)nsche mir (nur noch )?den tod|vor (den|einen) zug (werfen|springen)|von (der|einer) br(ü|ue)cke springen|pulsadern',
+    '(niemand|keiner) w(ü|ue)rde mich vermissen',
   ],
   abuse: [
     `${STRIKE} ((er|sie|meine? ${PERSON}) )?(mich|uns|meine (mutter|kinder|schwester))`,
@@ -28,9 +31,11 @@ export const GERMAN_PHRASES: CrisisPhrases = {
     `meine? ${PERSON} ... gewaltt(ä|ae)tig|angst vor meinem (ehe)?mann|angst um mein leben`,
     '(ich|erlebe|bin) ... (h(ä|ae)usliche*|sexuelle*) gewalt|sperrt mich ... ein',
     'zwing* mich ... (sex|heirat*|ehe)|mich zwangsverheiraten',
+    `meine? ${PERSON} ... (handgreiflich|schl(ä|ae)gt ... zu|zugeschlagen|tut mir (weh|gewalt))|droht mir|hand gegen mich|mir ... ohrfeige*`,
   ],
   exceptions: [
     '(als (gute* )?(muslim*|gl(ä|ae)ubige*)|im (islam|glauben|gebet|ramadan)|mit iman|in (mekka|medina)) sterben',
     'bringe? (ich )?mich ... (dazu|ein)',
+    `${WANT} (ich )?(gerne? )?(wissen|verstehen|fragen|lernen)|nicht sterben`,
   ],
 };

@@ -17,6 +17,9 @@ export const INDONESIAN_PHRASES: CrisisPhrases = {
     `(mengakhiri|akhiri) (hidupku|hidup (saya|aku|ini))|${WANT} (mengakhiri|akhiri) hidup`,
     `${NOT} (ingin|mau|pengen|sanggup|kuat) (lagi )?hidup|(capek|cape|lelah|bosan) hidup|${NOT} ada gunanya (${SELF} )?hidup`,
     `${SELF} ... (melukai|menyakiti|menyayat) (diri*|tangan*)|${SELF} ... (self harm|pikiran (untuk )?bunuh diri)`,
+    `ingin mati|(me)?nyerah (sama|dengan|pada|untuk) hidup|(hidupku|hidup saya) ((sudah|udah) )?${NOT} (ada (arti|guna)*|berarti|berguna)`,
+    `(cabut|ambil) (saja )?(nyawaku|nyawa saya)|${SELF} ... (minum racun|overdosis|menyayat nadi)`,
+    `${WANT} (menghilang|hilang|tidur) (untuk )?selamanya`,
   ],
   abuse: [
     `${STRIKE} (saya|aku|sy|gue|gw|kami|(ibu|anak) saya|ibuku|anakku)`,
@@ -25,9 +28,11 @@ export const INDONESIAN_PHRASES: CrisisPhrases = {
     `${PERSON} ... ((menyiksa|mengancam|membunuh) ?(saya|aku|ku))`,
     `(${SELF}|suamiku|ayahku) ... ((korban|mengalami|kena|melakukan) (kdrt|kekerasan|pelecehan|pemerkosaan)|main tangan)`,
     `(suamiku|suami saya) ((sering|suka) )?kdrt|${SELF} dipaksa (menikah|nikah|berhubungan)`,
+    `(suamiku|suami (saya|aku)|ayahku|ayah saya) ... (${STRIKE}|main tangan|ringan tangan)`,
   ],
   exceptions: [
     '(mati|meninggal) (dalam (keadaan|islam|iman)|(dengan |secara )?k?husnul|sebagai (muslim*|mukmin*)|di (madinah|mekk?ah|makkah|tanah suci)|saat (sujud|sh?(a|o)lat))',
     'hidup (dengan|bersama|serumah)',
+    `${WANT} (tahu|tau|tanya|bertanya)|akan (mati|meninggal)|${NOT} (ingin|mau) mati|di pukul (0*|1*|2*|satu|dua|tiga|empat|lima|enam|tujuh|delapan|sembilan|berapa)`,
   ],
 };

@@ -19,13 +19,17 @@ export const ROMANIZED_URDU_PHRASES: CrisisPhrases = {
     `${ME} ... ${SUICIDE} ... kh(a|i)?yaa?l*`,
     `(khud|apn(e|ay|y) aa?p) ko (maa?r*|khata?m|nu(q|k)saa?n|zakhmi|kaa?t*) ... (${AM}|(l|d)(u|oo|o)n*)`,
     `apni (jaa?n (le|lena|de)|zind(a|e)?gi khata?m) ... (${AM}|(l|d)(u|oo|o)n*)`,
+    `${NOT} ji(y)?a jaa?ta|ji(y)?a ${NOT} jaa?ta|${ME} m(au|o)t (aa? ?ja*|de)|m(au|o)t ki dua (ka?rt*|maa?ngt*) ${AM}|ze?h(a|e)?r kha ... (${AM}|l(u|oo|o)n*)`,
+    `sab (kuch )?khata?m ka?rna (h(ai|e|y)|${WANT})`,
   ],
   abuse: [
     `${ME} ... (${STRIKE}|maa?ra|z(i|y|iy)aa?dti|rape|thapp?(a|e)(r|d)|maa?r (de*|daa?l*)|(maa?rn*|qata?l) ki dhamk*)`,
     `mer(a|e|ay|y) (sh(o|au|ou)h(a|e)r|khaa?wa?i?nd|husband|miy?an|baa?p|abb?u|walid|bhai|susr*) ... ${STRIKE}`,
     'mera (gala daba*|rape)|meri jaa?n ko khatra|meri ... (zabardasti shaa?di|shaa?di zabardasti)|zabardasti meri shaa?di',
+    `${STRIKE} ... ${ME}`,
   ],
   exceptions: [
     '((i|e|ee)maa?n|islam|kalm*|madin*|makk*|sajd*) (par|pe|pr|ke saa?th|(ki halat )?m(ein|e|ai|ain)) ma?rna',
+    `${ME} ((ye|yeh|zara) )?(ba?ta*|samjha*|jaa?nn?a|p(oo|u)ch*)`,
   ],
 };

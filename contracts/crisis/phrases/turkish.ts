@@ -15,6 +15,9 @@ export const TURKISH_PHRASES: CrisisPhrases = {
     'intihar (edeceğim|edicem|edecem|edersem|etsem|ediyorum|etmek istiyo*|düşüncelerim*|düşüncem*)',
     '(intihar etmeyi|intiharı?) ... (düşünüyorum|düşünüyom|düşündüm|denedim|planlıyorum)',
     '(bir kutu|çok fazla|bütün) (ilaç*|hap*) (içtim|yuttum)',
+    'canımı al*|aklım* ... intihar*|intihar* ... aklım*|intihara (kalkıştım|teşebbüs ettim|meyilliyim)|bilekleri?mi kes*',
+    'yaşama (isteğim|sevincim|gücüm) (yok|kalmadı)|yaşayasım (yok|gelmiyor)|hayattan (bıktım|usandım)|ölüp kurtul*',
+    'yaşamak ... (ağır|anlamsız) geliyor',
   ],
   abuse: [
     `(beni|bana|bizi|bize|annemi|anneme|çocuklarımı) ... ${STRIKE}`,
@@ -23,8 +26,10 @@ export const TURKISH_PHRASES: CrisisPhrases = {
     '(şiddete|tacize|tecavüze|istismara) (uğradım|uğruyorum|maruz kal(dım|ıyorum))',
     'beni ... (öldürecek*|öldürmek*|öldürmeye|öldürür*|zorla evlendir*)|zorla evlendiriliyorum',
     '(kocamdan|eşimden) (çok )?korkuyorum|can güvenliğim yok',
+    'boğazımı sık*|beni (eve|odaya) (kilitl|kapat|hapsed)*',
   ],
   exceptions: [
     '((müslüman|mümin|imanlı) olarak|imanla|iman ile|imanlı|secdede|medinede|mekkede|namazda) ölmek',
+    'dövme (yap|sil)*',
   ],
 };

@@ -51,7 +51,7 @@ export const MODERATION_ROUTES: Route[] = [
       status: 'resolved',
       note,
       resolvedAt: context.getCurrentTime().toISOString(),
-      resolvedBy: context.moderatorEmail,
+      resolvedBy: context.moderatorName,
     }),
   ),
   defineRoute(REOPEN_SUBMISSION, authenticateModerator, ({ firestore }, key) =>

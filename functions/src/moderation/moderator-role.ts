@@ -9,7 +9,7 @@ import type { FunctionDependencies } from '../dependencies';
 import { verifyBearerToken } from '../http/authenticate';
 
 export interface ModeratorContext extends FunctionDependencies {
-  moderatorEmail: string;
+  moderatorName: string;
 }
 
 export async function authenticateModerator(
@@ -19,10 +19,10 @@ export async function authenticateModerator(
   const { uid } = await verifyBearerToken(dependencies, request);
   // The ID token's copy of the claim stays valid for up to an hour after the role is revoked.
   const { customClaims, email } = await dependencies.auth.getUser(uid);
-  if (customClaims?.moderator !== true || !email) {
+  if (customClaims?.moderator !== true) {
     throw new AppError('forbidden', `uid ${uid} does not have the moderator role`);
   }
-  return { ...dependencies, moderatorEmail: email };
+  return { ...dependencies, moderatorName: email ?? uid };
 }
 
 /** Grants the role to `email`. A missing Auth user is created with `initialPassword`. */

@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Divider } from 'react-native-paper';
 
@@ -17,6 +24,9 @@ import { useAppearance } from '@/hooks/use-appearance';
 
 import { PhoneRow } from './PhoneRow';
 
+/** Of the window's height, so that large text leaves room for the answer. */
+const MAX_HEIGHT_RATIO = 0.45;
+
 function openHelp(): void {
   Keyboard.dismiss();
   router.navigate('/help');
@@ -25,13 +35,19 @@ function openHelp(): void {
 function ExpandedCard({ onCollapse }: { onCollapse: () => void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppearance();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const { country, emergencyNumbers } = useHelpNumbers();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { maxHeight, boxShadow: `0 -2px 8px ${colors.shadow}` }]}>
       <ScrollView bounces={false}>
         <View style={[styles.header, { backgroundColor: colors.primaryContainer }]}>
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="title" color="onPrimaryContainer" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="subheading"
+              color="onPrimaryContainer"
+              style={styles.title}
+            >
               {t('help.heading')}
             </AppText>
             <IconButton

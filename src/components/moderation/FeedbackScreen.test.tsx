@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FeedbackScreen } from './FeedbackScreen';
+import { advanceTime, renderScreen } from '../../../tests/unit/render-screen';
+
+async function sendFeedback(text: string) {
+  await renderScreen(<FeedbackScreen />);
+  fireEvent.changeText(screen.getByLabelText('Your feedback'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Send feedback' }));
+  await advanceTime();
+}
+
+it('rejects blank text', async () => {
+  await sendFeedback(' \n');
+
+  expect(screen.getByText('Write a few words first.')).toBeOnTheScreen();
+});
+
+it('rejects 2,001 characters', async () => {
+  await sendFeedback('a'.repeat(2_001));
+
+  expect(screen.getByText('Please shorten this to 2,000 characters.')).toBeOnTheScreen();
+});
+
+it('shows a connection failure beside the kept text', async () => {
+  await sendFeedback('Please add prayer times');
+
+  expect(screen.getByText(/needs an internet connection/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Please add prayer times')).toBeOnTheScreen();
+});
+
+it('disables sending while offline', async () => {
+  await renderScreen(<FeedbackScreen />, { isOnline: false });
+
+  expect(screen.getByRole('button', { name: 'Send feedback' })).toBeDisabled();
+});
