@@ -1,4 +1,10 @@
-// SEAM: true while a chip is uploading or has failed, which disables Send.
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../use-runtime';
+
+/** Returns true while a file in the composer is in progress or has failed. */
 export function useHasUnfinishedUploads(): boolean {
-  return false;
+  return useStore(useRuntime().attachments.store, ({ drafts }) =>
+    drafts.some(({ upload }) => upload.status !== 'ready'),
+  );
 }
