@@ -4,6 +4,9 @@ const MAX_UNRELIABLE_CHARACTER_RATIO = 0.2;
 /** A scan's text layer holds at most a page number or the scanner's watermark. */
 const MIN_LENGTH_BESIDE_IMAGE = 100;
 
+const WORD = /\S+/g;
+const LINE = /.+/g;
+const CHARACTER = /./g;
 /** A word that starts with a vowel mark, or has a glyph without a Unicode mapping. */
 const BROKEN_WORD = /(?<!\S)[\u064B-\u0652]|[\0-\x08\x0E-\x1F\uE000-\uEFFF\uFFFD]\S*/g;
 /** Nastaliq has no common baseline, so PDFium puts single letters on lines of their own. */
@@ -33,11 +36,21 @@ export function repairPageText(rawText: string): string {
   return hasReversedLigature ? text.replace(REVERSED_ALLAH_LIGATURE, 'لله') : text;
 }
 
+function exceedsRatio(
+  text: string,
+  faultPattern: RegExp,
+  unitPattern: RegExp,
+  maxRatio: number,
+): boolean {
+  const faultCount = countMatches(text, faultPattern);
+  return faultCount > 0 && faultCount > countMatches(text, unitPattern) * maxRatio;
+}
+
 export function isTextGarbled(text: string): boolean {
   return (
-    countMatches(text, BROKEN_WORD) > countMatches(text, /\S+/g) * MAX_BROKEN_WORD_RATIO ||
-    countMatches(text, FRAGMENT_LINE) > countMatches(text, /.+/g) * MAX_FRAGMENT_LINE_RATIO ||
-    countMatches(text, UNRELIABLE_CHARACTER) > text.length * MAX_UNRELIABLE_CHARACTER_RATIO ||
+    exceedsRatio(text, BROKEN_WORD, WORD, MAX_BROKEN_WORD_RATIO) ||
+    exceedsRatio(text, FRAGMENT_LINE, LINE, MAX_FRAGMENT_LINE_RATIO) ||
+    exceedsRatio(text, UNRELIABLE_CHARACTER, CHARACTER, MAX_UNRELIABLE_CHARACTER_RATIO) ||
     REVERSED_LAM_ALEF.test(text)
   );
 }

@@ -53,6 +53,15 @@ it('transcribes a scan whose text layer is a watermark', async () => {
   expect(await extractText(file)).toBe(TRANSCRIPT);
 });
 
+it('returns the pages of a long file in order', async () => {
+  const pages = Array.from({ length: 121 }, (_, index) => ({
+    pageNumber: index + 1,
+    text: `Page ${index + 1}`,
+  }));
+
+  expect(await extractPages(await buildPdf(pages))).toEqual(pages);
+});
+
 it('keeps the page numbers after a blank page', async () => {
   const file = await buildPdf([{}, { text: 'Chapter one' }]);
 
