@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_DIALOG_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { useAppearance } from '@/hooks/use-appearance';
-import { hideToast, TOAST_DURATION_MS, useToastStore } from '@/hooks/use-toast';
+import { hideToast, useToastStore } from '@/hooks/use-toast';
 
 import { AppText } from './AppText';
 import { SpringEntrance } from './SpringEntrance';
@@ -20,7 +20,7 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, toast.durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -11,7 +11,8 @@ import type { Message } from '@contracts/messages';
 
 const SUCCESS_ICON_DURATION_MS = 1_500;
 
-function ActionButton({ action }: { action: AnswerAction }): ReactNode {
+/** Its icon becomes a tick after the action succeeds. */
+export function ActionButton({ action }: { action: AnswerAction }): ReactNode {
   const [hasSucceeded, setHasSucceeded] = useState(false);
   const performAction = usePerformAction((successMessage) => {
     setHasSucceeded(true);
