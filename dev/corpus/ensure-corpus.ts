@@ -21,21 +21,28 @@ import {
 const OUTPUT_DIRECTORY = '.local/corpus';
 
 /** The code and the pinned packages that decide a corpus's content. */
-const BUILD_INPUT_DIRECTORIES = [
+const BUILD_INPUT_PATHS = [
+  'package.json',
   'scripts/corpus',
   'dev/corpus',
-  'functions/src/corpus',
-  'functions/src/retrieval',
+  'contracts/text-normalization.ts',
+  'functions/src/corpus/search-index.ts',
+  'functions/src/retrieval/arabic-morphology.ts',
+  'functions/src/retrieval/glossary',
+  'functions/src/retrieval/search-terms.ts',
+  'functions/src/retrieval/stemming.ts',
+  'functions/src/retrieval/verse-references.ts',
 ];
-const BUILD_INPUT_FILES = ['package.json', 'contracts/text-normalization.ts'];
+
+function readInputs(inputPath: string): string[] {
+  if (statSync(inputPath).isFile()) return [readFileSync(inputPath, 'utf8')];
+  return readdirSync(inputPath)
+    .filter((name) => !name.endsWith('.test.ts'))
+    .flatMap((name) => readInputs(path.join(inputPath, name)));
+}
 
 function computeFingerprint(sourcePaths: string[]): string {
-  const inputPaths = BUILD_INPUT_DIRECTORIES.flatMap((directory) =>
-    readdirSync(directory, { recursive: true, encoding: 'utf8' })
-      .filter((fileName) => /(?<!\.test)\.(ts|json)$/.test(fileName))
-      .map((fileName) => path.join(directory, fileName)),
-  );
-  const inputs = [...inputPaths, ...BUILD_INPUT_FILES].map((filePath) => readFileSync(filePath));
+  const inputs = BUILD_INPUT_PATHS.flatMap(readInputs);
   const sourceStates = sourcePaths.map((filePath) => {
     const stats = statSync(filePath, { throwIfNoEntry: false });
     return `${filePath} ${stats?.size} ${stats?.mtimeMs}`;

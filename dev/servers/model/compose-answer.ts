@@ -16,17 +16,22 @@ function getIntroduction({ kind }: PromptPassage, phrases: Record<string, string
   return phrases[kind] ?? '';
 }
 
-/** Shows the best passage of each kind in full, and links the next ones. */
+/** Shows the first passages in full, grouped by kind, and links the next ones. */
 function composeWrittenParagraphs({ passages }: AnswerTask, phrases: AnswerPhrases): string[] {
+  const kinds = passages.map(({ kind }) => kind);
   const blocks = passages
-    .filter((passage) => passage === passages.find(({ kind }) => kind === passage.kind))
-    .slice(0, MAX_BLOCK_COUNT);
+    .slice(0, MAX_BLOCK_COUNT)
+    .filter(({ kind }, index) => kinds.indexOf(kind) === index || kinds[index - 1] === kind);
   const links = passages
     .filter((passage) => !blocks.includes(passage) && passage.kind !== 'fiqh')
     .slice(0, MAX_LINK_COUNT)
     .map(({ tag }) => tag);
   return [
-    ...blocks.flatMap((passage) => [getIntroduction(passage, phrases), passage.tag]),
+    ...blocks.flatMap((passage, index) =>
+      kinds[index - 1] === passage.kind
+        ? passage.tag
+        : [getIntroduction(passage, phrases), passage.tag],
+    ),
     ...(links.length > 0 ? [`${phrases.more} ${links.join(' ')}`] : []),
   ];
 }

@@ -1,4 +1,3 @@
-import type { UiLanguage } from '@contracts/languages';
 import type { Edition, LibrarySource, SourceDetails } from '@contracts/sources';
 
 import { openDatabase, type QueryRows } from './database';
@@ -22,7 +21,6 @@ export interface Corpus {
   /** Returns the Arabic of every hadith and supplication. */
   listArabicTexts: () => { sourceId: string; arabic: string }[];
   listEditions: () => Edition[];
-  matchIndex: (collection: Collection, language: UiLanguage, expression: string) => unknown[];
   verseSearchIndex: SearchIndex;
   entrySearchIndex: SearchIndex;
 }
@@ -79,7 +77,6 @@ function createCorpus(corpusPath: string): Corpus {
     listVerses: (range) => readVerses(queryRows, range),
     listArabicTexts: () =>
       queryRows('SELECT source_id AS sourceId, arabic FROM entries WHERE arabic IS NOT NULL'),
-    matchIndex: (c, l, e) => queryRows(`SELECT rowid FROM ${c}_index_${l}(?)`, e),
     listEditions: () => JSON.parse(metadata.editions_json),
     verseSearchIndex: createSearchIndex(
       queryRows,

@@ -1,7 +1,7 @@
 import { UI_LANGUAGES } from '@contracts/languages';
 
-import { type QueryToken, tokenizeQuery } from './query-tokens';
-import { findTopics, VERSE_TOPICS } from './topics';
+import { isFollowUp } from './follow-up';
+import { listTopicTokens, type QueryToken, tokenizeQuery } from './query-tokens';
 import { findSurahReferences, findVerseReferences } from './verse-references';
 import { formatVerseId, type VerseRange } from '../corpus/verse-range';
 
@@ -18,7 +18,7 @@ export interface SearchQuery {
 
 interface AnalyzedText {
   tokens: QueryToken[];
-  /** The verses that the user named. */
+  /** The verses that the user named, even if they do not exist. */
   explicitIds: string[];
 }
 
@@ -31,7 +31,6 @@ export interface AnalyzedQuery extends AnalyzedText {
 
 /** A long message has its question at the start or at the end. */
 const EXCERPT_LENGTH = 400;
-const MAX_FOLLOW_UP_WORD_COUNT = 3;
 const MAX_RANGE_COUNT = 4;
 const MAX_RANGE_VERSE_COUNT = 10;
 
@@ -50,10 +49,6 @@ function formatLimitedRanges(ranges: VerseRange[]): string[] {
   );
 }
 
-function countTopicWords(tokens: QueryToken[]): number {
-  return tokens.filter(({ isStopWord }) => !isStopWord).length;
-}
-
 function tokenizeQuestion(question: string, language: string): QueryToken[] {
   const tokens = tokenizeQuery(getExcerpt(question), language);
   // The language of a single word cannot be detected, so it may be a term of any of them.
@@ -67,24 +62,11 @@ function analyzeQuestion(question: string, language: string): AnalyzedText {
     .map(({ start, end }) => question.slice(start, end))
     .filter((reference) => /\p{Nd}/u.test(reference))
     .reduce((text, reference) => text.replace(reference, ' '), question);
-  const ranges =
-    references.length > 0
-      ? references.filter(({ isValid }) => isValid)
-      : findSurahReferences(getExcerpt(question));
+  const ranges = references.length > 0 ? references : findSurahReferences(getExcerpt(question));
   return {
     tokens: tokenizeQuestion(otherText, language),
     explicitIds: formatLimitedRanges(ranges),
   };
-}
-
-function isFollowUp(question: string, { tokens, explicitIds }: AnalyzedText): boolean {
-  // "Is it haram?" and "What does the Qur'an say?" continue a topic, but "What is Islam?" does not.
-  const ownTokens = tokens.filter(({ isStopWord, key }) => !isStopWord || key === 'islam');
-  return (
-    countTopicWords(tokens) <= MAX_FOLLOW_UP_WORD_COUNT &&
-    [explicitIds, findTopics(VERSE_TOPICS, ownTokens), findVerseReferences(question)].flat()
-      .length === 0
-  );
 }
 
 function markOptional(tokens: QueryToken[]): QueryToken[] {
@@ -95,7 +77,8 @@ function markOptional(tokens: QueryToken[]): QueryToken[] {
 function analyzeInContext(query: SearchQuery): AnalyzedText {
   const { question, previousQuestion, language, searchTerms } = query;
   const current = analyzeQuestion(question, language);
-  if (previousQuestion && searchTerms.length === 0 && isFollowUp(question, current)) {
+  const needsContext = searchTerms.length === 0 && current.explicitIds.length === 0;
+  if (previousQuestion && needsContext && isFollowUp(current.tokens, language)) {
     const previous = analyzeQuestion(previousQuestion, language);
     return { ...previous, tokens: [...markOptional(current.tokens), ...previous.tokens] };
   }
@@ -105,7 +88,7 @@ function analyzeInContext(query: SearchQuery): AnalyzedText {
 
 export function analyzeQuery(query: SearchQuery): AnalyzedQuery {
   const { tokens, explicitIds } = analyzeInContext(query);
-  const isGeneral = countTopicWords(tokens) + explicitIds.length === 0;
+  const isGeneral = listTopicTokens(tokens).length + explicitIds.length === 0;
   const candidates = findVerseReferences(getExcerpt(query.verseReferences.join('\n')));
   return {
     tokens: isGeneral ? tokens.map((token) => ({ ...token, isStopWord: !token.concept })) : tokens,

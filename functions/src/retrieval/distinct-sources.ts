@@ -6,10 +6,15 @@ import type { Corpus } from '../corpus/corpus';
 /** Two texts are duplicates above this share of the longer one's words. */
 const MIN_DUPLICATE_OVERLAP = 0.7;
 
+const wordsBySource = new WeakMap<LibrarySource, Set<string>>();
+
 function getArabicWords(source: LibrarySource): Set<string> {
   if (source.kind === 'fiqh') return new Set();
   const parts = source.kind === 'quran' ? source.verses : [source];
-  return new Set(parts.flatMap(({ arabic }) => getNormalizedWords(arabic)));
+  const words =
+    wordsBySource.get(source) ?? new Set(parts.flatMap(({ arabic }) => getNormalizedWords(arabic)));
+  wordsBySource.set(source, words);
+  return words;
 }
 
 function isDuplicate(first: LibrarySource, second: LibrarySource): boolean {

@@ -1,4 +1,4 @@
-import type { QueryToken } from './query-tokens';
+import { listTopicTokens, type QueryToken } from './query-tokens';
 import { scoreToken } from './score-tokens';
 import type { SearchIndex } from '../corpus/search-index';
 
@@ -30,7 +30,7 @@ const FULL_MATCH_RATIO = 0.6;
 const COVERAGE_TOKEN_COUNT = 3;
 
 export function matchTokens(searchIndex: SearchIndex, tokens: QueryToken[]): TokenMatch[] {
-  const topicTokens = tokens.filter(({ isStopWord }) => !isStopWord);
+  const topicTokens = listTopicTokens(tokens);
   return [...new Map(topicTokens.map((token) => [token.key, token])).values()]
     .sort((first, second) => Number(!first.concept) - Number(!second.concept))
     .slice(0, MAX_TOKEN_COUNT)

@@ -50,3 +50,7 @@ export function tokenizeQuery(
   }
   return tokens;
 }
+
+export function listTopicTokens(tokens: QueryToken[]): QueryToken[] {
+  return tokens.filter((token) => !token.isStopWord);
+}

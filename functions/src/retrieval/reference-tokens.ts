@@ -38,15 +38,18 @@ const TYPE_BY_TEXT = new Map<string, TokenType>([
 
 /** Surahs named after a person, a rite or a prayer time, or spelled like a word: "nur 3", "Asr 4". */
 const AMBIGUOUS_SURAHS = [
-  10, 11, 12, 13, 14, 19, 22, 30, 34, 38, 47, 50, 52, 54, 61, 62, 65, 68, 71, 72, 75, 76, 87, 89,
-  92, 93, 95, 97, 103, 105, 114, 24,
+  10, 11, 12, 13, 14, 19, 22, 24, 30, 34, 38, 47, 50, 52, 54, 61, 62, 65, 68, 71, 72, 75, 76, 87,
+  89, 92, 93, 95, 97, 103, 105, 114,
 ];
 
 const MAX_NAME_WORD_COUNT = 3;
 
-/** Commas, full stops and a hyphen within a name are left out. */
+/**
+ * Commas, full stops and a hyphen within a name are left out. English "sure" is joined to the word
+ * before it, which keeps it apart from the German, Turkish and Bosnian word for a surah.
+ */
 const TOKEN_PATTERN =
-  /\p{Nd}+|[\p{L}\p{M}]+(?:['’‘`][\p{L}\p{M}]+)*|(?<!\p{L})[-–—‐]|[:：/()[\]{}﴾﴿\n?؟!;]/gu;
+  /(?:i['’]?m|am|are|you|not|make|for) sure\b|\p{Nd}+|[\p{L}\p{M}]+(?:['’‘`][\p{L}\p{M}]+)*|(?<![\p{L}\p{M}])[-–—‐]|[:：/()[\]{}﴾﴿\n?؟!;]/giu;
 
 interface Lexeme extends TextRange {
   normalized: string;
@@ -79,7 +82,8 @@ function classifyLexeme({ normalized, start, end }: Lexeme): ReferenceToken {
 
 export function tokenizeReferences(text: string): ReferenceToken[] {
   const lexemes = [...text.matchAll(TOKEN_PATTERN)].map(({ 0: lexeme, index: start }) => ({
-    normalized: normalizeText(lexeme),
+    // Without its cedilla, the Turkish name Şûrâ would read as "sura".
+    normalized: normalizeText(lexeme.replace(/^ş(?=[uû]r)/i, 'sh')),
     start,
     end: start + lexeme.length,
   }));

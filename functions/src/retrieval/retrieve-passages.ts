@@ -1,6 +1,6 @@
 import type { LibrarySource } from '@contracts/sources';
 
-import { analyzeQuery, type SearchQuery } from './analyze-query';
+import { type AnalyzedQuery, analyzeQuery, type SearchQuery } from './analyze-query';
 import { readDistinctSources } from './distinct-sources';
 import { countPassageTokens, createPassage, type Passage, truncatePassage } from './format-passage';
 import { selectSources } from './select-sources';
@@ -14,6 +14,7 @@ export interface RetrievalQuery extends SearchQuery {
 }
 
 const MAX_COUNT_BY_KIND = { quran: 5, fiqh: 3, hadith: 3, dua: 2, term: 2 };
+const REQUESTED_SOURCE_COUNT = 2;
 
 /** A verse is cut later than other texts, because its end often holds the exception. */
 const MAX_VERSE_TOKENS = 300;
@@ -24,6 +25,28 @@ function interleaveLists<Item>(lists: Item[][]): Item[] {
   return Array.from({ length: maxLength }, (_, rank) =>
     lists.flatMap((list) => list[rank] ?? []),
   ).flat();
+}
+
+/** After a requested kind, the kinds take turns, so that none uses up the budget. */
+function readMatchedSources(
+  corpus: Corpus,
+  query: AnalyzedQuery,
+  language: string,
+  explicitSources: LibrarySource[],
+): LibrarySource[] {
+  const requestedSources: LibrarySource[] = [];
+  const otherLists: LibrarySource[][] = [];
+  for (const { kind, sourceIds, isRequested } of selectSources(corpus, query)) {
+    const sources = readDistinctSources(corpus, {
+      sourceIds,
+      language,
+      maxCount: MAX_COUNT_BY_KIND[kind],
+      excludedSources: [...explicitSources, ...requestedSources, ...otherLists.flat()],
+    });
+    if (isRequested) requestedSources.push(...sources.splice(0, REQUESTED_SOURCE_COUNT));
+    otherLists.push(sources);
+  }
+  return [...requestedSources, ...interleaveLists(otherLists)];
 }
 
 /** Takes passages in order, and skips one that does not fit. */
@@ -44,21 +67,13 @@ export function retrievePassages(corpus: Corpus, query: RetrievalQuery): Passage
   const explicitSources = [...new Set(analyzedQuery.explicitIds)].flatMap(
     (sourceId) => corpus.getSource(sourceId, language) ?? [],
   );
-  const matchedSources = selectSources(corpus, analyzedQuery).map(({ kind, sourceIds }) =>
-    readDistinctSources(corpus, {
-      sourceIds,
-      language,
-      maxCount: MAX_COUNT_BY_KIND[kind],
-      excludedSources: explicitSources,
-    }),
-  );
+  const matchedSources = readMatchedSources(corpus, analyzedQuery, language, explicitSources);
 
   function getMaxTokenCount(source: LibrarySource): number {
     if (explicitSources.includes(source)) return tokenBudget / explicitSources.length;
     return source.kind === 'quran' ? MAX_VERSE_TOKENS : MAX_ENTRY_TOKENS;
   }
-  // The kinds take turns, so that none uses up the budget.
-  const passages = [...explicitSources, ...interleaveLists(matchedSources)].flatMap(
+  const passages = [...explicitSources, ...matchedSources].flatMap(
     (source) => truncatePassage(createPassage(corpus, source), getMaxTokenCount(source)) ?? [],
   );
   return fillBudget(passages, tokenBudget);

@@ -1,4 +1,5 @@
 import type { AnalyzedQuery } from './analyze-query';
+import { listTerms } from './glossary';
 import {
   computeCoverage,
   listBestRows,
@@ -6,7 +7,7 @@ import {
   type RankedSource,
   type TokenWeights,
 } from './match-tokens';
-import type { QueryToken } from './query-tokens';
+import { listTopicTokens, type QueryToken } from './query-tokens';
 import { rankVerses } from './rank-verses';
 import { ENTRY_TOPICS, findTopics } from './topics';
 import type { Corpus } from '../corpus/corpus';
@@ -21,10 +22,19 @@ const MAX_ENTRY_COUNT = 200;
 
 const KINDS = ['quran', 'fiqh', 'dua', 'hadith', 'term'] as const;
 
+/** The glossary concept with which a question asks for a kind. */
+const KIND_CONCEPTS: Record<string, string> = {
+  quran: 'quran',
+  hadith: 'hadith',
+  dua: 'supplication',
+};
+
 interface KindMatches {
   kind: (typeof KINDS)[number];
   /** Best first. */
   sourceIds: string[];
+  /** True if the question asks for this kind: "Is there a supplication for …?" */
+  isRequested: boolean;
 }
 
 function rankEntries(corpus: Corpus, tokens: QueryToken[], weights: TokenWeights): RankedSource[] {
@@ -65,18 +75,23 @@ function fuseRankings(rankings: string[][]): string[] {
 
 /** Unlike a key verse, a key entry applies only when its topic is the whole question. */
 function listKeyEntries(tokens: QueryToken[]): string[] {
-  const requiredTokens = tokens.filter(({ isStopWord, isOptional }) => !isStopWord && !isOptional);
-  return findTopics(ENTRY_TOPICS, tokens)
-    .filter(({ phrases }) => requiredTokens.every(({ key }) => phrases.flat().includes(key)))
+  const requiredTokens = tokens.filter(({ isOptional }) => !isOptional);
+  return findTopics(ENTRY_TOPICS, requiredTokens)
+    .filter(({ phrases }) =>
+      listTopicTokens(requiredTokens).every(({ key }) => phrases.flat().includes(key)),
+    )
     .flatMap(({ sourceIds }) => sourceIds);
 }
 
-/** Returns the sources that match `query` well, by kind. Kinds that cover all of it come first. */
+/** Returns the sources that match `query` well, by kind: the requested kind, then those that cover all of it. */
 export function selectSources(corpus: Corpus, query: AnalyzedQuery): KindMatches[] {
   const { verses, weights } = rankVerses(corpus, query.tokens);
   const entries = query.isGeneral ? [] : rankEntries(corpus, query.tokens, weights);
   const matches = [verses, entries].flatMap(listStrongMatches);
   const suggestedIds = [...query.candidateIds, ...listKeyEntries(query.tokens)];
+  const conceptNames = query.tokens.flatMap(({ concept, isOptional }) =>
+    concept && !isOptional ? listTerms(concept, 'en') : [],
+  );
   return KINDS.map((kind) => {
     const ranking = matches.filter(({ sourceId }) => sourceId.startsWith(kind));
     const candidateIds = suggestedIds.filter((sourceId) => sourceId.startsWith(kind));
@@ -84,6 +99,8 @@ export function selectSources(corpus: Corpus, query: AnalyzedQuery): KindMatches
     // The model's candidates may be wrong, so they are fused with the search.
     const sourceIds = kind === 'quran' ? fuseRankings(rankings) : [...new Set(rankings.flat())];
     const coverage = candidateIds.length > 0 ? 1 : (ranking[0]?.coverage ?? 0);
-    return { kind, sourceIds, isComplete: coverage >= COMPLETE_COVERAGE };
-  }).sort((first, second) => Number(second.isComplete) - Number(first.isComplete));
+    const isRequested = conceptNames.includes(KIND_CONCEPTS[kind] ?? '');
+    const priority = isRequested ? 2 : Number(coverage >= COMPLETE_COVERAGE);
+    return { kind, sourceIds, isRequested, priority };
+  }).sort((first, second) => second.priority - first.priority);
 }

@@ -5,10 +5,10 @@ import { FUNCTION_WORDS, ROMANIZED_URDU_FUNCTION_WORDS } from '../language/funct
 
 /** These frame a question ("What is the ruling in Islam on …?") and say nothing about its topic. */
 const FRAMING_WORDS: Record<UiLanguage, string> = {
-  en: `according allah allaah god allowed ayah concerning difference evidence explain hadith hadeeth hadiths halal haraam
+  en: `according allaah allah allowed god ayah concerning difference evidence explain hadith hadeeth hadiths halal haraam
     haram hello hi islam islamic islamically mean meaning means mention mentioned ok okay perform
     permissible permitted question quran ruling rulings say says surah soorah tell thanks verse verses`,
-  de: `allah gott bedeutet bedeutung danke erkläre erlaubt hadith hadithe halal hallo haram islam koran quran sagen
+  de: `allah bedeutet fast gott bedeutung danke erkläre erlaubt hadith hadithe halal hallo haram islam koran quran sagen
     sagt sure verrichte verrichtet vers`,
   tr: `açıkla allah alınır anlamı ayet ayeti ayetini ayette caiz demek demektir der hadis hadisler haram helal
     hükmü islam islamda kuran merhaba sure suresi teşekkürler yapılır`,

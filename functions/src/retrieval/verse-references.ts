@@ -1,5 +1,6 @@
 import type { TextRange } from '@contracts/text-normalization';
 
+import { findNamedVerses } from './named-verses';
 import { type ReferenceToken, tokenizeReferences } from './reference-tokens';
 import { getVerseCount, isValidVerseRange, type VerseRange } from '../corpus/verse-range';
 
@@ -28,20 +29,9 @@ const REFERENCE_PATTERNS = [
 
 const SURAH_PATTERN = /(?<=S)[Nn]|[Nn](?=S(?![Nn]))/g;
 
-const NAMED_VERSES: [RegExp, VerseRange][] = [
-  [
-    /[aâ][yj][ae][th]?[ul'’ü -]*(?:[ae]l[ -]?)?k[ouü]+rs(?:iy+|ij+[aeu]?|[iîy]|ee)|throne verse|verse of the throne|thronvers|verset du tr[oô]ne|[آا][يی][ةتهۃ][ \u200C]?ال[كک]رس[يیى]|আ(?:য\u09BC|\u09DF)াতুল কুরস[িী]/giu,
-    { surahNumber: 2, firstVerse: 255, lastVerse: 255 },
-  ],
-  [
-    /[aâ]m[ae]n[ae](?:[ '’-]?a?r)?[ -]?r[ae]s[uûo]+l[uü]?|خواتيم (?:سورة )?البقرة/giu,
-    { surahNumber: 2, firstVerse: 285, lastVerse: 286 },
-  ],
-  [
-    /light verse|verse of light|lichtvers|verset de la lumière|ayat an-nur|آية النور/giu,
-    { surahNumber: 24, firstVerse: 35, lastVerse: 35 },
-  ],
-];
+/** In "Fajr is 5:30", the numbers are a time. The surah is "al-Fajr". */
+const PRAYER_TIME_PATTERN =
+  /(?<!al[- ])\b(?:fajr|[dz]h?uhr|asr|maghrib|isha|iftar|imsak)(?: is)? [12]?\d:[0-5]\d\b/gi;
 
 function joinTypes(tokens: ReferenceToken[]): string {
   return tokens.map(({ type }) => type).join('');
@@ -62,19 +52,14 @@ function readMatch(match: RegExpExecArray, tokens: ReferenceToken[]): TextRange 
 
 /** Returns the references to verses in `text`, in order, in any digit script or by name. */
 export function findVerseReferences(text: string): VerseReference[] {
-  const tokens = /\p{Nd}/u.test(text) ? tokenizeReferences(text) : [];
+  const maskedText = text.replace(PRAYER_TIME_PATTERN, (time) => 'x'.repeat(time.length));
+  const tokens = /\p{Nd}/u.test(text) ? tokenizeReferences(maskedText) : [];
   const types = joinTypes(tokens);
   const candidates = [
     ...REFERENCE_PATTERNS.flatMap((pattern) =>
       [...types.matchAll(pattern)].map((match) => readMatch(match, tokens)),
     ),
-    ...NAMED_VERSES.flatMap(([pattern, range]) =>
-      [...text.matchAll(pattern)].map(({ 0: name, index: start }) => ({
-        ...range,
-        start,
-        end: start + name.length,
-      })),
-    ),
+    ...findNamedVerses(text),
   ];
 
   const references: VerseReference[] = [];
