@@ -18,6 +18,11 @@ function getLabelLanguage(language: string): UiLanguage {
   return isUiLanguage(language) ? language : 'en';
 }
 
+/** Wraps `text` in bidirectional isolates, so that its numbers keep their order beside other scripts. */
+export function isolateDirection(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 export function joinLabels(labels: (string | null)[], language: string): string {
   return labels.filter(Boolean).join(i18n.t('common.listSeparator', { lng: language }));
 }

@@ -1,18 +1,21 @@
 import { getDominantScript } from '@contracts/text-direction';
 
+import { isFormula } from '../verification/formulas';
 import { splitWords } from '../verification/matching/words';
 import { findLastCue } from '../verification/quotation-cues';
 
 const MIN_WORD_COUNT = 2;
 const BOUNDARY = '\n\n';
 
+/** Emphasis marks of messengers, and verse numbers in ornate parentheses. */
+const MARKUP_PATTERN = /[\r*_]|﴿\p{Nd}+﴾/gu;
 const BOUNDARY_PATTERN = /\n\s*\n|["«»“”„﴿﴾{}]/;
 /** "The Prophet said:", or the same with a comma or nothing before a quotation mark. */
 const INTRODUCTION_PATTERN =
   /^[^\n:"«»“”„﴿﴾{}]{1,200}:(?!\p{Nd})|^[^\n:"«»“”„﴿﴾{}]{1,80}(?=["«“„﴿{]\S)/gmu;
-/** The end of a line, if it is bracketed, follows a dash or a quotation, or is a short line of its own. */
+/** The end of a line, if it is bracketed, follows a dash, or is short and ends in a number or a collection. */
 const REFERENCE_PATTERN =
-  /(?:[([][^()[\]\n]{1,80}[)\]]|(?:[—–~]| - |رواه|أخرجه|متفق عليه)[^\n]{0,60}|(?<=^|["»”﴾}] )[^\n"«»“”﴿﴾{}]{1,40})[ .]*$/gm;
+  /(?:[([][^()[\]\n]{1,80}[)\]]|(?:[—–~]| - |رواه|أخرجه|متفق عليه)[^\n]{0,60}|(?<=^|["»”﴾}] )[^\n"«»“”﴿﴾{}]{0,40}(?:\p{Nd}|Bukhari|Muslim|Tirmidhi))[ .]*$/gmu;
 
 function isReference(text: string): boolean {
   const cue = findLastCue(text);
@@ -33,7 +36,8 @@ function splitByScript(text: string): string[] {
 /** Returns the quotations in a forwarded message, without their introductions and references. */
 export function splitQuotes(message: string): string[] {
   return message
-    .replace(/[\r*_]/g, '')
+    .replace(MARKUP_PATTERN, '')
+    .replace(/^.+$/gm, (line) => (isFormula(line) ? BOUNDARY : line))
     .replace(REFERENCE_PATTERN, (text) => (isReference(text) ? BOUNDARY : text))
     .replace(INTRODUCTION_PATTERN, (text) => (findLastCue(text) ? BOUNDARY : text))
     .split(BOUNDARY_PATTERN)

@@ -8,8 +8,6 @@ import { resolveCitations } from './resolve-citations';
 import { createQuotationVerifier } from './verify-quotations';
 import type { Corpus } from '../corpus/corpus';
 
-export { FOLLOW_UPS_MARKER };
-
 export interface AnswerProcessor {
   pushText: (text: string) => ContentEvent[];
   /** Ends the input, also after a Stop or a failure. */

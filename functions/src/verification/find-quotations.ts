@@ -2,7 +2,7 @@ import { classifyQuotation } from './classify-quotation';
 import type { QuotationKind } from './quotation-cues';
 import { createQuotationScanner } from './quotation-scanner';
 import type { Corpus } from '../corpus/corpus';
-import { parseVerseId } from '../corpus/verse-range';
+import { expandVerseId, getVerseId } from '../corpus/verse-range';
 
 export interface QuotationSpan {
   /** UTF-16 offsets of the wording, without its delimiters. */
@@ -15,13 +15,7 @@ export interface QuotationSpan {
 }
 
 function listVerses(sourceId: string | null): string[] {
-  const range = parseVerseId(sourceId ?? '');
-  if (!range) return [];
-  const { surahNumber, firstVerse, lastVerse } = range;
-  return Array.from(
-    { length: lastVerse - firstVerse + 1 },
-    (_, offset) => `${surahNumber}:${firstVerse + offset}`,
-  );
+  return expandVerseId(sourceId ?? '').map((index) => getVerseId(index).replace('quran:', ''));
 }
 
 /** Returns the quotations that the stream's verifier finds in a finished `text` in `language`. */

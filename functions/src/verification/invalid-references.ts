@@ -1,20 +1,22 @@
 import { replaceTags } from '@contracts/answer-tags';
-import { normalizeDigits } from '@contracts/text-normalization';
+import { normalizeDigits, type TextRange } from '@contracts/text-normalization';
 
 import { findLastCue } from './quotation-cues';
 import { findVerseReferences } from '../retrieval/verse-references';
 
-const CUE_DISTANCE = 30;
-const CLOCK_TIME_PATTERN = /^(?:[01]?\d|2[0-4]):[0-5]\d\b/;
+const CUE_DISTANCE = 16;
+const CLOCK_TIME_PATTERN = /^(?:1?\d|2[0-4]):[0-5]\d\b/;
+const BOOK_TITLE_END_PATTERN = /(?:\S[ -]\p{Lu}\p{L}*|\p{Script=Arabic}),? $/u;
 
-/** "1:30" may be a time, "1:40" a ratio and "Bukhari 1:234" a page, so bare numbers need evidence. */
-function isMeantAsVerse(text: string, start: number, end: number): boolean {
+/** "1:30" may be a time, "1:40" a ratio and "al-Mughni 1:234" a page, so bare numbers need evidence. */
+function isMeantAsVerse(text: string, { start, end }: TextRange): boolean {
   const reference = normalizeDigits(text.slice(start, end));
+  const precedingText = text.slice(Math.max(0, start - CUE_DISTANCE), start);
+  const isBracketed = /[([]$/.test(precedingText) && /[)\]]/.test(text.charAt(end));
+  if (isBracketed || findLastCue(precedingText + reference) === 'quran') return true;
   const hasSurahName = /\p{L}/u.test(reference);
-  const isParenthesized = /[([]/.test(text.charAt(start - 1)) && /[)\]]/.test(text.charAt(end));
-  if (isParenthesized || (hasSurahName && reference.includes(':'))) return true;
-  const cueDistance = CLOCK_TIME_PATTERN.test(reference) ? CUE_DISTANCE / 3 : CUE_DISTANCE;
-  return findLastCue(text.slice(Math.max(0, start - cueDistance), end)) === 'quran';
+  if (hasSurahName) return /\d:\d/.test(reference);
+  return !CLOCK_TIME_PATTERN.test(reference) && !BOOK_TITLE_END_PATTERN.test(precedingText);
 }
 
 /** Tells whether `markdown` cites a verse that does not exist, such as 112:5. */
@@ -22,6 +24,6 @@ export function hasInvalidReference(markdown: string): boolean {
   const text = replaceTags(markdown, () => '').replaceAll('*', '');
   if (!/\p{Nd}/u.test(text)) return false;
   return findVerseReferences(text).some(
-    ({ isValid, start, end }) => !isValid && isMeantAsVerse(text, start, end),
+    (reference) => !reference.isValid && isMeantAsVerse(text, reference),
   );
 }

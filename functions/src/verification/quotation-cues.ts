@@ -46,18 +46,20 @@ const SPEAKER_PATTERN = new RegExp(
   'gu',
 );
 
-function findLastMatch(text: string, pattern: RegExp): RegExpExecArray | undefined {
-  return [...normalizeText(text).matchAll(pattern)].at(-1);
+function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  return [...normalizeText(text).matchAll(pattern)];
 }
 
-/** Returns the kind of source that the last cue word in `text` names, or null without one. */
+/** Returns the kind of source that each cue word in `text` names. */
+export function findCues(text: string): QuotationKind[] {
+  return findMatches(text, CUE_PATTERN).map(({ groups }) => (groups?.hadith ? 'hadith' : 'quran'));
+}
+
 export function findLastCue(text: string): QuotationKind | null {
-  const match = findLastMatch(text, CUE_PATTERN);
-  if (!match) return null;
-  return match.groups?.hadith ? 'hadith' : 'quran';
+  return findCues(text).at(-1) ?? null;
 }
 
 /** True for "Ibn Kathir says of this verse:", which mentions the Qur'an but does not quote it. */
 export function hasOtherSpeaker(sentence: string): boolean {
-  return Boolean(findLastMatch(sentence, SPEAKER_PATTERN)?.groups?.other);
+  return Boolean(findMatches(sentence, SPEAKER_PATTERN).at(-1)?.groups?.other);
 }

@@ -25,18 +25,25 @@ function createDelimitedPattern(opening: string, closingCharacters: string): str
 
 const DELIMITED_PATTERNS = [
   // Models write the ornate parentheses in either order, and put one verse on each line.
-  String.raw`[﴿﴾]${PADDING}(?:[${LETTERS}](?:[^﴿﴾\nA-Za-z]|\n(?!\n)){0,${MAX_QUOTATION_LENGTH}}[﴿﴾]?)?`,
+  String.raw`(?:﴿${PADDING}|﴾(?<=[\s:]\*{0,2}﴾))(?:[${LETTERS}](?:[^﴿﴾\nA-Za-z]|\n(?!\n)){0,${MAX_QUOTATION_LENGTH}}[﴿﴾]?)?`,
+  `${createDelimitedPattern('<<', '>')}>?`,
+  // Markup such as <quran>…</quran>.
   String.raw`<(?:[a-z][^<>\n]{0,40}(?:>"?${createDelimitedPattern('', '"')}(?:<[^<>\n]{0,40}>?)?)?)?`,
   createDelimitedPattern(String.raw`\{`, '}'),
   createDelimitedPattern('«', '»'),
   createDelimitedPattern('[“„]', '”“'),
   // A straight quotation mark opens a text only at the start of a word, or after the prefix و.
   createDelimitedPattern(String.raw`"(?<=(?:^|[\s:(>—-])[*_]{0,3}و?")`, '"'),
-  // A parenthesis is a quotation mark only after a colon or a word that introduces a verse.
-  createDelimitedPattern(String.raw`\((?<=(?::|تعالى)[\s*>]{0,8}\()\(?`, ')}'),
+  // A parenthesis is a quotation mark only at the start of a line or after an introduction.
+  createDelimitedPattern(
+    String.raw`\((?<=(?:^|[\n:]|تعالى|سبحانه|وجل|قال|قول|قوله|الكريمة)[ *>-]{0,8}\()\(?`,
+    ')}',
+  ),
 ];
 
-const ARABIC_RUN = String.raw`[${LETTERS}][\u0600-\u06FF\u08D3-\u08FFﷺ *${INVISIBLE_CHARACTERS}]{0,${MAX_QUOTATION_LENGTH}}`;
+/** Ends a quotation that has no delimiters: ", and this shows…". */
+const COMMENT_START = '[،؛] (?:[وف]هذا|[وف]هذه|أي|مما|ومعنى|والمعنى)[ :]';
+const ARABIC_RUN = String.raw`[${LETTERS}](?:(?!${COMMENT_START})[\u0600-\u06FF\u08D3-\u08FFﷺ *${INVISIBLE_CHARACTERS}]){0,${MAX_QUOTATION_LENGTH}}`;
 
 /** "قال تعالى:" and its variants. */
 const INTRODUCTION = String.raw`(?:قال|قول|قوله)[^\n:.]{0,30}(?:تعالى|سبحانه|وجل|وسلم|ﷺ)(?: في [^\n:.]{0,40})?\*{0,2}:[\s*>-]{0,12}`;
@@ -47,7 +54,7 @@ const UNFINISHED_WORD = `[${LETTERS}]{1,4}$`;
 const VOWELLED_RUN = `(?<![${LETTERS}${MARKS}])(?:(?:${VOWELLED_WORD}){1,130}(?:${UNFINISHED_WORD})?|${UNFINISHED_WORD})`;
 
 /** The parenthesis after an unmarked clause, which only a reference can reveal as a quotation. */
-const PARENTHESIS_AFTER_CLAUSE = String.raw`\((?<=(?:^|[\n:])[ *>-]{0,8}(?<clause>[${LETTERS}][${LETTERS}${MARKS} ،]{0,${MAX_CLAUSE_LENGTH}}\.? )\()`;
+const PARENTHESIS_AFTER_CLAUSE = String.raw`\((?<=(?:^|[\n:])[ *>.\d-]{0,8}(?<clause>[${LETTERS}][${LETTERS}${MARKS} ،]{0,${MAX_CLAUSE_LENGTH}}\.? )\()`;
 
 /** In an answer in another script, any Arabic may be a quotation. */
 export const ANY_ARABIC_PATTERN = new RegExp([...DELIMITED_PATTERNS, ARABIC_RUN].join('|'), 'g');
@@ -75,3 +82,6 @@ export const WORDING_PATTERN = new RegExp(`[${LETTERS}][^]*[${LETTERS}${MARKS}]`
 
 /** A reference that the model put inside the delimiters. */
 export const INNER_REFERENCE_PATTERN = /[([][^()[\]]{0,40}\p{Nd}[)\]]\P{L}*$/u;
+
+export const VOWEL_MARK_PATTERN = /[\u064B-\u0652]/g;
+export const ORNATE_PARENTHESIS_PATTERN = /^[﴿﴾]/;

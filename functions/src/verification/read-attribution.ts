@@ -1,4 +1,5 @@
-import { findLastCue, hasOtherSpeaker, type QuotationKind } from './quotation-cues';
+import { findCues, findLastCue, hasOtherSpeaker, type QuotationKind } from './quotation-cues';
+import { ORNATE_PARENTHESIS_PATTERN, VOWEL_MARK_PATTERN } from './quotation-patterns';
 import type { QuotationCandidate } from './quotation-scanner';
 import type { VerseRange } from '../corpus/verse-range';
 import { findVerseReferences } from '../retrieval/verse-references';
@@ -13,20 +14,21 @@ export interface Attribution {
 /** Markup, a list marker or a reference in braces between an introduction and its quotation. */
 const TRAILING_MARKUP_PATTERN = /(?: ?\{[^{}]*\})?(?:[\s*_>,،"-]|\d\.)*$/;
 const INTRODUCTION_END_PATTERN =
-  /(?::|\p{Nd}\)|تعالى|سبحانه|وجل|وسلم|ﷺ|قال|قول|قوله|حديث|says|said)$/u;
-const SENTENCE_BOUNDARY_PATTERN = /[.!?؟۔।]\s|\n/;
+  /(?::|\p{Nd}\)?|الكريمة|تعالى|سبحانه|وجل|وسلم|ﷺ|قال|قول|قوله|حديث|says|said)$/u;
+/** An earlier quotation also ends the sentence, so that its introduction does not count twice. */
+const SENTENCE_BOUNDARY_PATTERN = /[.!?؟۔।]\s|\n|["»﴾}] ?[([][^()[\]]*[)\]]/;
 const BLOCK_TAG_PATTERN = /\n[^]*\[\[/;
 const REFERENCE_FORM_PATTERN = /[([]|\p{L} /u;
 
 function readSuffixKind(suffix: string): QuotationKind | null {
   // A tag on a later line is a source block of its own.
   if (BLOCK_TAG_PATTERN.test(suffix) || !REFERENCE_FORM_PATTERN.test(suffix)) return null;
-  return findLastCue(suffix) ?? (findVerseReferences(suffix).length > 0 ? 'quran' : null);
+  return findCues(suffix)[0] ?? (findVerseReferences(suffix).length > 0 ? 'quran' : null);
 }
 
 /** Returns the sentence at the end of `precedingText` if it introduces a quotation, or else "". */
 function readIntroduction(precedingText: string): string {
-  const text = precedingText.replace(TRAILING_MARKUP_PATTERN, '');
+  const text = precedingText.replace(TRAILING_MARKUP_PATTERN, '').replace(VOWEL_MARK_PATTERN, '');
   const sentence = text.split(SENTENCE_BOUNDARY_PATTERN).at(-1) ?? '';
   return INTRODUCTION_END_PATTERN.test(sentence) ? sentence : '';
 }
@@ -36,9 +38,9 @@ function readKind(
   introduction: string,
 ): QuotationKind | null {
   // By convention, ornate parentheses enclose only the Qur'an, and braces usually do.
-  if (/^[﴿﴾]/.test(rawText)) return 'quran';
+  if (ORNATE_PARENTHESIS_PATTERN.test(rawText)) return 'quran';
   const cue = findLastCue(introduction);
-  if (/^[{<]/.test(rawText)) return readSuffixKind(suffix) ?? cue ?? 'quran';
+  if (/^(?:\{|<[a-z])/.test(rawText)) return readSuffixKind(suffix) ?? cue ?? 'quran';
   const isComment = cue === 'quran' && hasOtherSpeaker(introduction);
   return cue === null || isComment ? readSuffixKind(suffix) : cue;
 }

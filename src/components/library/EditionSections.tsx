@@ -1,11 +1,14 @@
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/common/AppIcon';
+import { Badge } from '@/components/common/Badge';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { LANGUAGE_NAMES } from '@/constants/language-names';
+import { SPACING } from '@/constants/layout';
 import { useUiLanguage } from '@/hooks/use-settings';
 import { useShowError } from '@/hooks/use-show-error';
 import { joinLabels } from '@/i18n/source-labels';
@@ -19,7 +22,6 @@ function EditionRow({ edition }: { edition: Edition }): ReactNode {
   const { kind, language, title, version, publisher, url, entryCount } = edition;
   const isCountedInVerses = ['quran', 'translation', 'tafsir'].includes(kind);
   const labels = [
-    isUiLanguage(language) ? LANGUAGE_NAMES[language] : null,
     t(isCountedInVerses ? 'sources.verseCount' : 'library.entryCount', { count: entryCount }),
     publisher,
     version && t('library.version', { version }),
@@ -30,7 +32,14 @@ function EditionRow({ edition }: { edition: Edition }): ReactNode {
       title={title}
       isContent
       description={joinLabels(labels, uiLanguage)}
-      trailing={url === null ? null : <AppIcon name="open-in-new" size={18} />}
+      trailing={
+        <View style={styles.trailing}>
+          {isUiLanguage(language) && (
+            <Badge tone="neutral" label={LANGUAGE_NAMES[language]} language={language} />
+          )}
+          {url !== null && <AppIcon name="open-in-new" size={18} />}
+        </View>
+      }
       onPress={url === null ? undefined : () => openURL(url).catch(showError)}
     />
   );
@@ -54,3 +63,7 @@ export function EditionSections({ editions }: { editions: Edition[] }): ReactNod
     );
   });
 }
+
+const styles = StyleSheet.create({
+  trailing: { maxWidth: '36%', alignItems: 'flex-end', gap: SPACING.sm },
+});

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { formatSourceQuestion, formatSourceText } from '@/i18n/source-labels';
 
+import type { AnswerAction } from '../chat/answer-action';
 import { playLightHaptic } from '../haptics';
 import { useRuntime } from '../use-runtime';
-import { useShowError } from '../use-show-error';
-import { showToast } from '../use-toast';
 import { closeSourceSheet, type SourceSelection } from './use-source-sheet';
 
 interface SourceActions {
-  copySource: () => void;
+  copyAction: AnswerAction;
   /** Adds a question to the draft. It is not sent, because sending costs credits. */
   askAboutSource: () => void;
 }
@@ -19,14 +18,16 @@ interface SourceActions {
 export function useSourceActions({ source, language }: SourceSelection): SourceActions {
   const { chat } = useRuntime();
   const { t } = useTranslation();
-  const showError = useShowError();
   return {
-    copySource() {
-      playLightHaptic();
-      setStringAsync(formatSourceText(source, language)).then(
-        () => showToast(t('common.copied')),
-        showError,
-      );
+    copyAction: {
+      id: 'copy',
+      icon: 'content-copy',
+      label: t('common.copy'),
+      successMessage: t('common.copied'),
+      async perform() {
+        playLightHaptic();
+        await setStringAsync(formatSourceText(source, language));
+      },
     },
     askAboutSource() {
       const { draft } = chat.store.getState();

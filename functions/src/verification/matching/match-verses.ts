@@ -24,7 +24,13 @@ export interface VerseMatch {
   score: number;
 }
 
-const CANDIDATE_COUNT = 6;
+interface VerseSearch {
+  /** The number of verses to align. A nearly exact quotation needs few. */
+  candidateCount: number;
+  /** Is preferred among equally close verses. */
+  citedRange?: VerseRange;
+}
+
 /** The inverse document frequency of a word of average rarity. */
 const AVERAGE_WEIGHT = 6;
 
@@ -35,7 +41,7 @@ const getVerseIndex = memoizeByObject((corpus: Corpus) => {
 });
 
 const getVerseWords = memoizeByObject((verse: Verse): VerseWord[] =>
-  splitVerseWords(verse.arabic, verse.plainArabic).map((word) => ({ ...word, verse })),
+  splitVerseWords(verse.arabic, verse.plainArabic).map((word) => Object.assign(word, { verse })),
 );
 
 function readPassage(verses: Verse[], verseIndex: number, margin: number): VerseWord[] {
@@ -77,20 +83,17 @@ function compareWithPassage(
   };
 }
 
-/**
- * Returns the verses that are closest to `words`, or null if they share no word. Among equally close
- * verses, those of `citedRange` are preferred. The first call builds the index.
- */
+/** Returns the closest verses, or null if none shares a word. The first call builds the index. */
 export function matchVerses(
   corpus: Corpus,
   words: Word[],
-  citedRange?: VerseRange,
+  { candidateCount, citedRange }: VerseSearch,
 ): VerseMatch | null {
   const { verses, findDocuments, getWeight } = getVerseIndex(corpus);
   const citedIndexes = citedRange ? getVerseIndexes(citedRange).slice(0, 1) : [];
   const foundIndexes = findDocuments(
     words.map(({ normalized }) => normalized),
-    CANDIDATE_COUNT,
+    candidateCount,
   );
 
   let closestMatch: VerseMatch | null = null;

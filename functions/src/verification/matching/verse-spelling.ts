@@ -10,6 +10,9 @@ const SPELLING_RULES: [RegExp, string][] = [
   // Editions seat a hamza before a waw differently: رءوس and رؤوس, اقرءوا and اقرأوا.
   [/(?:ء\u064F|\u0640\u064F\u0654|\u0640\u0654\u064F)(?=و)/, 'ؤ'],
   [/ء\u064F(?=و)/, 'أ'],
+  [/ء\u064Fو\u0653?$/, 'ؤوا'],
+  // Modern spelling may end a word in alef: الزنى and الزنا.
+  [/ى\u0670\u0653?$/, 'ا'],
   // A silent final alef may be left out: أولوا and أولو.
   [/ا\u06DF$/, ''],
 ];
@@ -34,13 +37,13 @@ export function splitVerseWords(arabic: string, plainArabic: string): (Word & St
     (spelling) => !words.some(({ normalized }) => normalized === spelling),
   );
   return words.map((word) => {
-    const ruleSpellings = SPELLING_RULES.map((rule) => word.text.replace(...rule))
-      .filter((text) => text !== word.text)
-      .flatMap(getNormalizedWords);
+    const ruleSpellings = SPELLING_RULES.filter(
+      ([pattern]) => word.text.search(pattern) !== -1,
+    ).flatMap((rule) => getNormalizedWords(word.text.replace(...rule)));
     const variants = [...ruleSpellings, ...plainOnlySpellings].filter(
       (spelling) => getSkeleton(spelling) === getSkeleton(word.normalized),
     );
-    return { ...word, spellings: [...new Set([word.normalized, ...variants])] };
+    return Object.assign(word, { spellings: [...new Set([word.normalized, ...variants])] });
   });
 }
 

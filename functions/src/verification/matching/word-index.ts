@@ -11,6 +11,9 @@ interface Postings {
   successors: (Postings | undefined)[];
 }
 
+/** A document below this share of the best score is not worth aligning. */
+const MIN_RELATIVE_SCORE = 0.6;
+
 function selectHighest(scores: Float32Array, limit: number): number[] {
   const highest: { index: number; score: number }[] = [];
   let minScore = 0;
@@ -21,7 +24,31 @@ function selectHighest(scores: Float32Array, limit: number): number[] {
     highest.sort((first, second) => second.score - first.score).splice(limit);
     minScore = highest[limit - 1]?.score ?? 0;
   }
-  return highest.map(({ index }) => index);
+  const cutoff = (highest[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
+  return highest.filter(({ score }) => score >= cutoff).map(({ index }) => index);
+}
+
+/** A document scores once for the word and once for the pair, however often they occur in it. */
+function addScores(
+  scores: Float32Array,
+  { documentIndexes, successors }: Postings,
+  successor: Postings | undefined,
+  weight: number,
+): void {
+  let lastWordDocument = -1;
+  let lastPairDocument = -1;
+  for (let index = 0; index < documentIndexes.length; index += 1) {
+    const documentIndex = documentIndexes[index] ?? 0;
+    const isNewWord = documentIndex !== lastWordDocument;
+    const isNewPair =
+      successor !== undefined &&
+      successors[index] === successor &&
+      documentIndex !== lastPairDocument;
+    scores[documentIndex] =
+      (scores[documentIndex] ?? 0) + (isNewWord ? weight : 0) + (isNewPair ? weight : 0);
+    lastWordDocument = documentIndex;
+    if (isNewPair) lastPairDocument = documentIndex;
+  }
 }
 
 /** Indexes `documents`, each a list of normalized words. */
@@ -49,21 +76,9 @@ export function createWordIndex(documents: string[][]): WordIndex {
   function findDocuments(words: string[], limit: number): number[] {
     const scores = new Float32Array(documents.length);
     words.forEach((word, wordIndex) => {
-      const { documentIndexes = [], successors = [] } = postingsByWord.get(word) ?? {};
+      const postings = postingsByWord.get(word);
       const successor = postingsByWord.get(words[wordIndex + 1] ?? '');
-      const weight = getWeight(word);
-      // A document scores once for the word and once for the pair, however often they occur.
-      let [lastWordDocument, lastPairDocument] = [-1, -1];
-      documentIndexes.forEach((documentIndex, occurrenceIndex) => {
-        let score = documentIndex === lastWordDocument ? 0 : weight;
-        lastWordDocument = documentIndex;
-        const isPair = successor !== undefined && successors[occurrenceIndex] === successor;
-        if (isPair && documentIndex !== lastPairDocument) {
-          score += weight;
-          lastPairDocument = documentIndex;
-        }
-        scores[documentIndex] = (scores[documentIndex] ?? 0) + score;
-      });
+      if (postings) addScores(scores, postings, successor, getWeight(word));
     });
     return selectHighest(scores, limit);
   }

@@ -26,11 +26,12 @@ function convertToTanzilMarks(text: string): string {
 /** Returns the words of `text` without verse and footnote numbers. */
 export function splitWords(text: string): Word[] {
   return locateWords(convertToTanzilMarks(text))
-    .map((word) => ({
-      ...word,
-      normalized: word.normalized.replace(/\d/g, ''),
-      text: text.slice(word.start, word.end),
-      isBeforePause: !/^ \p{L}/u.test(text.slice(word.end, word.end + 2)),
+    .map(({ normalized, start, end }) => ({
+      normalized: normalized.replace(/\d/g, ''),
+      start,
+      end,
+      text: text.slice(start, end),
+      isBeforePause: !/^ \p{L}/u.test(text.slice(end, end + 2)),
     }))
     .filter(({ normalized }) => normalized !== '');
 }

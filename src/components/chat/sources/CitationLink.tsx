@@ -2,12 +2,8 @@ import type { ReactNode } from 'react';
 
 import { TextSpan } from '@/components/common/AppText';
 import { openSourceSheet } from '@/hooks/sources/use-source-sheet';
-import { formatSourceReference } from '@/i18n/source-labels';
+import { formatSourceReference, isolateDirection } from '@/i18n/source-labels';
 import type { Source } from '@contracts/sources';
-
-/** Bidirectional isolation keeps "2:1-5" in order in a paragraph of the other direction. */
-const ISOLATE_START = '\u2068';
-const ISOLATE_END = '\u2069';
 
 interface CitationLinkProps {
   source: Source;
@@ -24,7 +20,7 @@ export function CitationLink({ source, language }: CitationLinkProps): ReactNode
       color="primary"
       onPress={() => openSourceSheet(source, language)}
     >
-      {`${ISOLATE_START}(${reference})${ISOLATE_END}`}
+      {isolateDirection(`(${reference})`)}
     </TextSpan>
   );
 }

@@ -1,3 +1,4 @@
+import { openURL } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,12 +11,15 @@ import { ErrorState } from '@/components/common/EmptyState';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SPACING } from '@/constants/layout';
 import { useSourceContext } from '@/hooks/sources/use-library';
+import { useShowError } from '@/hooks/use-show-error';
 import type { LibrarySource, QuranSource } from '@contracts/sources';
 
 import { NeighbouringVerse } from './NeighbouringVerse';
 import { SourceContent } from './SourceContent';
 import { SourceFrame } from './SourceFrame';
 import { SourceNotes } from './SourceNotes';
+
+const TANZIL_URL = 'https://tanzil.net';
 
 /** About two lines. A longer previous verse would push the cited one out of view. */
 const MAX_EXPANDED_VERSE_LENGTH = 140;
@@ -38,6 +42,20 @@ function PreviousVerse({ source, language }: DetailsProps<QuranSource>): ReactNo
       icon="chevron-up"
       label={t('sources.showPreviousVerse')}
       onPress={() => setIsExpanded(true)}
+    />
+  );
+}
+
+function ArabicTextCredit(): ReactNode {
+  const { t } = useTranslation();
+  const showError = useShowError();
+  return (
+    <Button
+      variant="text"
+      isCompact
+      icon="open-in-new"
+      label={t('sources.arabicCredit')}
+      onPress={() => openURL(TANZIL_URL).catch(showError)}
     />
   );
 }
@@ -65,7 +83,8 @@ export function LibrarySourceDetails({ source, language }: DetailsProps<LibraryS
         <SourceContent source={source} language={language} />
       </SourceFrame>
       {nextVerse && <NeighbouringVerse verse={nextVerse} language={language} />}
-      {context && <SourceNotes kind={source.kind} details={context} language={language} />}
+      {context && <SourceNotes source={source} details={context} language={language} />}
+      {context && source.kind === 'quran' && <ArabicTextCredit />}
       {isPending && <Skeleton rowCount={2} />}
       {error && <ErrorState error={error} onRetry={refetch} />}
     </>

@@ -24,11 +24,11 @@ export function SchoolPositions({ source, language }: SchoolPositionsProps): Rea
   );
   const orderedPositions = [...new Set([...ownPositions, ...source.positions])];
 
-  return orderedPositions.map(({ schools, text }) => (
+  return orderedPositions.map(({ schools, text }, index) => (
     <View
       key={text}
       testID="school-position"
-      style={[styles.position, { borderColor: colors.outlineVariant }]}
+      style={[styles.position, index > 0 && styles.divider, { borderColor: colors.outlineVariant }]}
     >
       <View style={styles.badges}>
         {schools.map((school) => (
@@ -39,7 +39,7 @@ export function SchoolPositions({ source, language }: SchoolPositionsProps): Rea
           />
         ))}
       </View>
-      <AppText variant="secondary" language={source.language}>
+      <AppText language={source.language} style={styles.text}>
         {text}
       </AppText>
     </View>
@@ -47,6 +47,8 @@ export function SchoolPositions({ source, language }: SchoolPositionsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  position: { gap: SPACING.xs, paddingTop: SPACING.sm, borderTopWidth: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  position: { alignItems: 'flex-start', gap: SPACING.xs },
+  divider: { paddingTop: SPACING.sm, borderTopWidth: 1 },
+  text: { maxWidth: '100%' },
+  badges: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

@@ -16,6 +16,9 @@ import { SOURCE_ICONS } from './source-icons';
 import { SourceContent } from './SourceContent';
 import { SourceFrame } from './SourceFrame';
 
+/** A longer hadith would fill more than a screen of the answer; its sheet shows all of it. */
+const MAX_UNCLAMPED_LENGTH = 700;
+
 const ACCENT_COLORS: Partial<Record<Source['kind'], ColorToken>> = {
   quran: 'scripture',
   file: 'onSurface',
@@ -31,6 +34,7 @@ interface SourceBlockProps {
 export function SourceBlock({ source, language, onLongPress }: SourceBlockProps): ReactNode {
   const { t } = useTranslation();
   const color = ACCENT_COLORS[source.kind] ?? 'primary';
+  const isClamped = source.kind === 'hadith' && source.arabic.length > MAX_UNCLAMPED_LENGTH;
   const pressProps = { onPress: () => openSourceSheet(source, language), onLongPress };
   return (
     <SourceFrame testID={`source-block-${source.kind}`} kind={source.kind} language={language}>
@@ -62,7 +66,7 @@ export function SourceBlock({ source, language, onLongPress }: SourceBlockProps)
       {source.kind !== 'file' && (
         // Not accessible as a whole, so that the Arabic and the translation each take focus.
         <Pressable {...pressProps} accessible={false} tabIndex={-1} style={styles.body}>
-          <SourceContent source={source} language={language} />
+          <SourceContent source={source} language={language} isClamped={isClamped} />
         </Pressable>
       )}
     </SourceFrame>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -18,23 +19,33 @@ import { LanguageLabel } from './LanguageLabel';
 import { SchoolPositions } from './SchoolPositions';
 import { VerseText } from './VerseText';
 
+const CLAMPED_LINE_COUNTS = { arabic: 4, translation: 8 };
+
 interface ContentProps<Kind = LibrarySource> {
   source: Kind;
   language: string;
+  /** Shows only the first lines of a hadith. */
+  isClamped?: boolean;
 }
 
 function ArabicWithTranslation({
   source,
   language,
+  isClamped,
 }: ContentProps<QuranSource | HadithSource | SupplicationSource>): ReactNode {
   const { colors } = useAppearance();
   const { translation } = source;
+  const lineCounts = isClamped ? CLAMPED_LINE_COUNTS : undefined;
   const ruleColor = source.kind === 'quran' ? colors.scriptureOutline : colors.outlineVariant;
   return (
     <View>
       {source.kind === 'quran' && <VerseText verses={source.verses} />}
       {source.kind === 'dua' && <ScriptureText>{source.arabic}</ScriptureText>}
-      {source.kind === 'hadith' && <ScriptureText isCompact>{source.arabic}</ScriptureText>}
+      {source.kind === 'hadith' && (
+        <ScriptureText isCompact numberOfLines={lineCounts?.arabic}>
+          {source.arabic}
+        </ScriptureText>
+      )}
       {translation && (
         <View style={[styles.translation, { borderColor: ruleColor }]}>
           {source.kind === 'dua' && source.transliteration !== null && (
@@ -46,6 +57,7 @@ function ArabicWithTranslation({
           <AppText
             testID="source-translation"
             variant="translation"
+            numberOfLines={lineCounts?.translation}
             language={translation.language}
             accessibilityLanguage={translation.language}
           >
@@ -57,11 +69,16 @@ function ArabicWithTranslation({
   );
 }
 
-function SourceText({ source, language }: ContentProps): ReactNode {
+function SourceText({ source, language, isClamped }: ContentProps): ReactNode {
   if (source.kind !== 'fiqh' && source.kind !== 'term')
-    return <ArabicWithTranslation source={source} language={language} />;
+    return <ArabicWithTranslation source={source} language={language} isClamped={isClamped} />;
   return (
     <>
+      {source.kind === 'term' && (
+        <AppText variant="heading" language="ar">
+          {source.arabic}
+        </AppText>
+      )}
       <LanguageLabel textLanguage={source.language} language={language} />
       {source.kind === 'fiqh' ? (
         <SchoolPositions source={source} language={language} />
@@ -75,11 +92,17 @@ function SourceText({ source, language }: ContentProps): ReactNode {
 }
 
 /** The stored text of a library source with its grade and attribution. */
-export function SourceContent({ source, language }: ContentProps): ReactNode {
+export function SourceContent({ source, language, isClamped }: ContentProps): ReactNode {
+  const { t } = useTranslation();
   const reference = source.kind === 'dua' ? source.reference : null;
   return (
     <View style={styles.content}>
-      <SourceText source={source} language={language} />
+      <SourceText source={source} language={language} isClamped={isClamped} />
+      {isClamped && (
+        <AppText variant="secondary" weight="semibold" color="primary" language={language}>
+          {t('sources.readInFull', { lng: language })}
+        </AppText>
+      )}
       <View style={styles.credit}>
         {source.kind === 'hadith' && <Badge label={source.grade} language={language} />}
         <AppText variant="caption" color="onSurfaceVariant" isContent style={styles.attribution}>

@@ -6,7 +6,6 @@ import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Section } from '@/components/common/Section';
 import { SPACING } from '@/constants/layout';
-import { useUiLanguage } from '@/hooks/use-settings';
 import { joinLabels } from '@/i18n/source-labels';
 import type { LibrarySource, SourceDetails } from '@contracts/sources';
 
@@ -40,17 +39,21 @@ function Note({ title, note, language }: NoteProps): ReactNode {
   );
 }
 
+interface SchoolReferenceProps {
+  reference: SourceDetails['schoolReferences'][number];
+  /** The language of the note and the titles. */
+  language: string;
+}
+
 function SchoolReference({
-  school,
-  note,
-  works,
-}: SourceDetails['schoolReferences'][number]): ReactNode {
+  reference: { school, note, works },
+  language,
+}: SchoolReferenceProps): ReactNode {
   const { t } = useTranslation();
-  const uiLanguage = useUiLanguage();
   const workLabels = works.map(({ title, author, volume, page }) => {
-    const volumeLabel = volume === null ? null : t('sources.volume', { volume });
-    const pageLabel = page === null ? null : t('sources.page', { pageNumber: page });
-    return joinLabels([author, title, volumeLabel, pageLabel], uiLanguage);
+    const volumeLabel = volume === null ? null : t('sources.volume', { lng: language, volume });
+    const pageLabel = page === null ? null : t('sources.page', { lng: language, pageNumber: page });
+    return joinLabels([author, title, volumeLabel, pageLabel], language);
   });
   return (
     <View style={styles.note}>
@@ -72,15 +75,15 @@ function SchoolReference({
 }
 
 interface SourceNotesProps {
-  kind: LibrarySource['kind'];
+  source: LibrarySource;
   details: SourceDetails;
   language: string;
 }
 
-export function SourceNotes({ kind, details, language }: SourceNotesProps): ReactNode {
+export function SourceNotes({ source, details, language }: SourceNotesProps): ReactNode {
   const { t } = useTranslation();
   const { footnotes, commentary, schoolReferences } = details;
-  const commentaryTitle = t(kind === 'quran' ? 'sources.tafsir' : 'sources.explanation');
+  const commentaryTitle = t(source.kind === 'quran' ? 'sources.tafsir' : 'sources.explanation');
   return (
     <>
       {footnotes && <Note title={t('sources.footnotes')} note={footnotes} language={language} />}
@@ -88,7 +91,11 @@ export function SourceNotes({ kind, details, language }: SourceNotesProps): Reac
       {schoolReferences.length > 0 && (
         <Section title={t('sources.schoolReferences')}>
           {schoolReferences.map((reference) => (
-            <SchoolReference key={reference.school} {...reference} />
+            <SchoolReference
+              key={reference.school}
+              reference={reference}
+              language={'language' in source ? source.language : language}
+            />
           ))}
         </Section>
       )}

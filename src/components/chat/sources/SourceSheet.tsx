@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/chat/message/AnswerFooter';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { useSourceContext } from '@/hooks/sources/use-library';
 import { useSourceActions } from '@/hooks/sources/use-source-actions';
@@ -34,7 +34,7 @@ function SelectedSourceSheet({ selection }: { selection: SourceSelection }): Rea
   const { source, language } = selection;
   const isOpen = useSourceSheet((state) => state.isOpen);
   const subtitle = useSubtitle(selection);
-  const { copySource, askAboutSource } = useSourceActions(selection);
+  const { copyAction, askAboutSource } = useSourceActions(selection);
   const askLabel = t(source.kind === 'quran' ? 'sources.askAboutVerse' : 'sources.askAbout');
   return (
     <Sheet
@@ -43,11 +43,7 @@ function SelectedSourceSheet({ selection }: { selection: SourceSelection }): Rea
       title={formatSourceTitle(source, language)}
       isContentTitle
       subtitle={subtitle}
-      headerActions={
-        source.kind !== 'file' && (
-          <IconButton icon="content-copy" size={22} label={t('common.copy')} onPress={copySource} />
-        )
-      }
+      headerActions={source.kind !== 'file' && <ActionButton action={copyAction} />}
       footer={<Button label={askLabel} onPress={askAboutSource} />}
     >
       {source.kind === 'file' ? (

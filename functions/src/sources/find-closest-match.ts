@@ -16,13 +16,15 @@ import {
   type Word,
 } from '../verification/matching/words';
 
-export interface QuoteMatch extends WordingComparison {
+interface QuoteMatch extends WordingComparison {
   sourceId: string;
   /** The language of the stored text that was compared. */
   language: UiLanguage;
 }
 
 const CANDIDATES_PER_LANGUAGE = 5;
+/** A longer text identifies its source well, and the cost of a comparison is quadratic. */
+const MAX_SHORT_TEXT_WORD_COUNT = 60;
 
 /** A quotation is too short for language detection, so every language of its script is searched. */
 const TRANSLATION_LANGUAGES: Partial<Record<Script, UiLanguage[]>> = {
@@ -39,7 +41,7 @@ function splitStoredWords(text = ''): (Word & StoredWord)[] {
 }
 
 function matchArabicVerses(corpus: Corpus, words: Word[]): QuoteMatch[] {
-  const match = matchVerses(corpus, words);
+  const match = matchVerses(corpus, words, { candidateCount: CANDIDATES_PER_LANGUAGE });
   if (!match) return [];
   const comparison = compareWording(words, match.verseWords, hasVowelConflict);
   return [{ ...comparison, sourceId: formatVerseId(match.range), language: 'ar' }];
@@ -84,7 +86,7 @@ function matchTranslations(corpus: Corpus, text: string, language: UiLanguage): 
     text,
     language,
     kinds: ['quran', 'hadith', 'dua'],
-    limit: CANDIDATES_PER_LANGUAGE,
+    limit: words.length > MAX_SHORT_TEXT_WORD_COUNT ? 2 : CANDIDATES_PER_LANGUAGE,
   }).flatMap((sourceId) => {
     const range = parseVerseId(sourceId);
     return range
@@ -103,8 +105,8 @@ function matchArabic(corpus: Corpus, text: string): QuoteMatch[] {
   ];
 }
 
-/** Returns the stored texts that resemble `text`, most similar first; of equals, a verse is first. */
-export function findQuoteMatches(corpus: Corpus, text: string): QuoteMatch[] {
+/** Returns the stored text that is most similar to `text`. A verse precedes a hadith that quotes it. */
+export function findClosestMatch(corpus: Corpus, text: string): QuoteMatch | undefined {
   const script = getDominantScript(text);
   const languages = (script && TRANSLATION_LANGUAGES[script]) ?? [];
   const isVerse = ({ sourceId }: QuoteMatch): number => Number(sourceId.startsWith('quran:'));
@@ -113,5 +115,5 @@ export function findQuoteMatches(corpus: Corpus, text: string): QuoteMatch[] {
     ...languages.flatMap((language) => matchTranslations(corpus, text, language)),
   ].sort(
     (first, second) => second.similarity - first.similarity || isVerse(second) - isVerse(first),
-  );
+  )[0];
 }
