@@ -13,6 +13,11 @@ const credentialsSchema = z.object({
   password: z.string().min(1, 'Enter your password.'),
 });
 
+const FIELDS = [
+  { name: 'email', label: 'Email address', autoComplete: 'username' },
+  { name: 'password', label: 'Password', autoComplete: 'current-password' },
+] as const;
+
 export function SignInPage({ auth, footer }: { auth: Auth; footer: ReactNode }): ReactNode {
   const [isResetSent, setIsResetSent] = useState(false);
   const { register, handleSubmit, getValues, trigger, setError, clearErrors, formState } = useForm({
@@ -45,28 +50,19 @@ export function SignInPage({ auth, footer }: { auth: Auth; footer: ReactNode }):
           <h2 className="title">Sign in</h2>
           <p className="secondary">For staff who review reports and feedback.</p>
         </div>
-        <div className="field">
-          <label htmlFor="email">Email address</label>
-          <input
-            id="email"
-            type="email"
-            autoComplete="username"
-            aria-invalid={Boolean(errors.email)}
-            {...register('email')}
-          />
-          <ErrorText message={errors.email?.message} />
-        </div>
-        <div className="field">
-          <label htmlFor="password">Password</label>
-          <input
-            id="password"
-            type="password"
-            autoComplete="current-password"
-            aria-invalid={Boolean(errors.password)}
-            {...register('password')}
-          />
-          <ErrorText message={errors.password?.message} />
-        </div>
+        {FIELDS.map(({ name, label, autoComplete }) => (
+          <div key={name} className="field">
+            <label htmlFor={name}>{label}</label>
+            <input
+              id={name}
+              type={name}
+              autoComplete={autoComplete}
+              aria-invalid={Boolean(errors[name])}
+              {...register(name)}
+            />
+            <ErrorText message={errors[name]?.message} />
+          </div>
+        ))}
         <ErrorText message={errors.root?.message} />
         {isResetSent && (
           <p className="banner" role="status">

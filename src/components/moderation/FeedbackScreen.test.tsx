@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { FeedbackScreen } from './FeedbackScreen';
 import { advanceTime, renderScreen } from '../../../tests/unit/render-screen';
@@ -33,4 +34,18 @@ it('disables sending while offline', async () => {
   await renderScreen(<FeedbackScreen />, { isOnline: false });
 
   expect(screen.getByRole('button', { name: 'Send feedback' })).toBeDisabled();
+});
+
+it.each([
+  ['Keep writing', '/'],
+  ['Discard', '/settings'],
+])('asks before leaving with text, and after "%s" is at %s', async (buttonLabel, expectedUrl) => {
+  const { getUrl } = await renderScreen(<FeedbackScreen />);
+  fireEvent.changeText(screen.getByLabelText('Your feedback'), 'Please add prayer times');
+
+  act(() => router.replace('/settings'));
+  fireEvent.press(screen.getByLabelText(buttonLabel));
+  await advanceTime();
+
+  expect(getUrl()).toBe(expectedUrl);
 });
