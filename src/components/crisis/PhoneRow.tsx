@@ -18,7 +18,7 @@ interface PhoneRowProps {
 
 /** Opens the dialer. Unlike the trailing element of a `ListRow`, a long number wraps below the name. */
 export function PhoneRow({ name, description, phoneNumber }: PhoneRowProps): ReactNode {
-  const { colors, textScale } = useAppearance();
+  const { colors, textScale, uiLanguage } = useAppearance();
   const openHelpLink = useOpenHelpLink();
   return (
     <Touchable
@@ -26,7 +26,7 @@ export function PhoneRow({ name, description, phoneNumber }: PhoneRowProps): Rea
       style={styles.row}
     >
       <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * textScale }]}>
-        <AppText weight="medium" isContent style={styles.text}>
+        <AppText weight="medium" language={uiLanguage} style={styles.text}>
           {name}
         </AppText>
         {description !== undefined && (
