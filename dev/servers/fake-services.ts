@@ -28,6 +28,7 @@ export function createFakeServices(
   const store = createFakeStore(getCurrentTime, storeDataPath);
 
   const app = express();
+  app.get('/health', (_request, response) => response.end());
   app.use('/model', model.router);
   app.use('/media-model', mediaModel.router);
   app.use('/identity', identity.router);
