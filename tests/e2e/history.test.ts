@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test as baseTest } from './support/fixtures';
 import { createHistoryDriver } from './support/history-driver';
-import { findDocumentsContaining } from '../support/firestore-scan';
+import { getLoopbackUrl, PORTS, PROJECT_ID } from '../../dev/addresses';
 import { buildChat, buildLongChat, buildProject } from '../support/history-builders';
 import { BACKEND_LOG_PATH } from '../support/log-stream';
 
@@ -15,11 +15,23 @@ const test = baseTest.extend<{ history: ReturnType<typeof createHistoryDriver> }
   history: ({ app, page, t }, provide) => provide(createHistoryDriver({ app, page, t })),
 });
 
+/** Returns every document of every test as JSON. Walking them one by one takes over a minute. */
+async function dumpFirestore() {
+  const documentsUrl = `${getLoopbackUrl(PORTS.firestore)}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const response = await fetch(`${documentsUrl}:runQuery`, {
+    method: 'POST',
+    // The token with which the Admin SDK calls the emulator.
+    headers: { Authorization: 'Bearer owner' },
+    body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+  });
+  expect(response.status).toBe(200);
+  return response.text();
+}
+
 test('acceptance 9: a temporary chat is charged and leaves no trace', async ({
   app,
   page,
   history,
-  backend,
 }) => {
   const sentinel = `sentinel${randomUUID().slice(0, 8)}`;
   const user = await history.openWithChats([sabrChat]);
@@ -34,7 +46,7 @@ test('acceptance 9: a temporary chat is charged and leaves no trace', async ({
 
   await expect(page.getByText('No matches')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(sentinel);
-  expect(await findDocumentsContaining(backend.firestore, sentinel)).toEqual([]);
+  expect(await dumpFirestore()).not.toContain(sentinel);
   expect(await readFile(BACKEND_LOG_PATH, 'utf8')).not.toContain(sentinel);
   expect(await user.readLedger()).toHaveLength(1);
 });

@@ -29,12 +29,12 @@ export function buildChat({
     messages.push(
       index % 2 === 0
         ? buildQuestion(fields)
-        : buildAnswer({ ...fields, questionId: messages.at(-1).id }),
+        : buildAnswer({ ...fields, questionId: messages.at(-1)?.id }),
     );
   });
-  const answer = Object.assign(messages.at(-1), lastAnswer);
+  const answer: Message = Object.assign(messages.at(-1) as Message, lastAnswer);
   const conversation: Conversation = {
-    ...createConversation(messages[0], null),
+    ...createConversation(messages[0] as Message, null),
     preview: createPreview(answer.text),
     lastMessageAt: answer.createdAt,
     ...conversationFields,

@@ -74,7 +74,8 @@ export function SwipeableRow({
       overshootRight={false}
       onSwipeableOpenStartDrag={() => onChangeSwiped(true)}
       onSwipeableClose={() => onChangeSwiped(false)}
-      containerStyle={styles.container}
+      // Swipeable assumes the direction of I18nManager, which lags behind a change of language.
+      containerStyle={[styles.container, { direction: I18nManager.isRTL ? 'rtl' : 'ltr' }]}
       childrenContainerStyle={{ direction }}
     >
       {children}
@@ -83,8 +84,7 @@ export function SwipeableRow({
 }
 
 const styles = StyleSheet.create({
-  // Swipeable assumes the direction of I18nManager, which lags behind a change of language.
-  container: { direction: I18nManager.isRTL ? 'rtl' : 'ltr', borderRadius: RADII.block },
+  container: { borderRadius: RADII.block },
   actions: { flexDirection: 'row' },
   action: { width: ACTION_WIDTH, height: 'auto', borderRadius: 0 },
 });

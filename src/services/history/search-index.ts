@@ -94,7 +94,7 @@ export function createSearchIndex(
     },
     search(conversations, terms) {
       if (terms.length === 0) return [];
-      const termMatches = terms.map(words.findTexts);
+      const termMatches = words.findTexts(terms);
       const resultsByRank: SearchResult[][] = [[], [], []];
       for (const conversation of conversations) {
         const indexed = indexedConversations.get(conversation.id);
