@@ -61,7 +61,7 @@ test(
     await app.askQuestion(
       await app.scriptAnswer({
         question: t('starters.travel.question'),
-        text: 'Your chapter says that a traveller may shorten the prayer [[file:1:1]].',
+        text: `${t('starters.travel.topic')} [[file:1:1]]`,
       }),
     );
   }),
