@@ -1,7 +1,16 @@
 import { spawn } from 'node:child_process';
 import type { Writable } from 'node:stream';
 
-import { concurrently } from 'concurrently';
+import {
+  type ConcurrentlyResult,
+  createConcurrently,
+  KillOnSignal,
+  KillOthers,
+  LogError,
+  LogExit,
+  Logger,
+  LogOutput,
+} from 'concurrently';
 import waitOn from 'wait-on';
 
 import { LOOPBACK_HOST } from '../addresses';
@@ -37,6 +46,32 @@ async function assertPortIsFree(port: number): Promise<void> {
   }
 }
 
+/**
+ * A second SIGINT makes the Firebase CLI quit without saving its data. Each process therefore gets
+ * its own process group, which the terminal's Ctrl-C does not reach, and exactly one signal.
+ */
+function spawnProcesses(processes: ServerProcess[], outputStream: Writable): ConcurrentlyResult {
+  const logger = new Logger({});
+  const signalledPids = new Set<number>();
+  return createConcurrently(processes, {
+    logger,
+    outputStream,
+    controllers: [
+      new LogError({ logger }),
+      new LogOutput({ logger }),
+      new LogExit({ logger }),
+      new KillOnSignal({ process }),
+      new KillOthers({ logger, conditions: ['failure', 'success'], killSignal: 'SIGINT' }),
+    ],
+    spawn: (command, options) =>
+      spawn(`exec ${command}`, { ...options, shell: true, detached: true }),
+    kill: (pid) => {
+      if (!signalledPids.has(pid)) process.kill(-pid, 'SIGINT');
+      signalledPids.add(pid);
+    },
+  });
+}
+
 /** Starts `processes` and resolves when all are ready. */
 export async function startProcesses(
   processes: ServerProcess[],
@@ -45,19 +80,7 @@ export async function startProcesses(
   const ports = processes.flatMap((serverProcess) => serverProcess.ports);
   await Promise.all(ports.map(assertPortIsFree));
 
-  // A second SIGINT makes the Firebase CLI quit without saving its data. Each process therefore
-  // gets its own process group, out of the terminal's reach, and exactly one signal.
-  const signalledPids = new Set<number>();
-  const { commands, result } = concurrently(processes, {
-    outputStream,
-    killOthersOn: ['failure', 'success'],
-    spawn: (command, options) =>
-      spawn(`exec ${command}`, { ...options, shell: true, detached: true }),
-    kill: (pid) => {
-      if (!signalledPids.has(pid)) process.kill(-pid, 'SIGINT');
-      signalledPids.add(pid);
-    },
-  });
+  const { commands, result } = spawnProcesses(processes, outputStream);
   const exit = Promise.allSettled([result]).then(() => undefined);
   const readiness = waitOn({
     resources: [
