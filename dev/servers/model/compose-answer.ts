@@ -16,7 +16,7 @@ function getIntroduction({ kind }: PromptPassage, phrases: Record<string, string
   return phrases[kind] ?? '';
 }
 
-/** Shows the first passages in full, grouped by kind, and links the next ones. */
+/** Shows the first passages in full, unless one returns to an earlier kind, and links the next. */
 function composeWrittenParagraphs({ passages }: AnswerTask, phrases: AnswerPhrases): string[] {
   const kinds = passages.map(({ kind }) => kind);
   const blocks = passages
@@ -41,10 +41,11 @@ function composeSpokenParagraphs(
   { passages, language }: AnswerTask,
   phrases: AnswerPhrases,
 ): string[] {
-  const passage = passages.find(({ kind }) => kind !== 'fiqh') ?? passages[0];
-  if (!passage) return [];
-  // A device voice does not recite the Qur'an, and any Arabic passage may quote it.
-  if (language === 'ar' || passage.kind === 'fiqh') return [`${phrases.more} ${passage.tag}`];
+  // A device voice does not recite the Arabic of a verse or a supplication.
+  const passage = passages.find(({ kind }) =>
+    language === 'ar' ? kind === 'hadith' : kind !== 'fiqh',
+  );
+  if (!passage) return passages.slice(0, 1).map(({ tag }) => `${phrases.more} ${tag}`);
   const words = passage.text.replace(/^\(.*?\) |[[\]"“”«»]/g, '').split(' ');
   const excerpt = words.slice(0, MAX_SPOKEN_WORD_COUNT).join(' ');
   const ellipsis = words.length > MAX_SPOKEN_WORD_COUNT ? '…' : '';

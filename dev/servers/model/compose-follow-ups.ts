@@ -33,7 +33,7 @@ export function composeFollowUps(
   phrases: AnswerPhrases,
 ): string[] {
   const references = task.passages
-    .flatMap(({ tag }) => /(?<=quran:)[\d:-]+/.exec(tag) ?? [])
+    .flatMap(({ tag }) => /(?<=quran:)[\d:]+/.exec(tag) ?? [])
     .filter((reference) => !task.question.includes(reference));
   // The first verse is already shown in full.
   const verseQuestions = references

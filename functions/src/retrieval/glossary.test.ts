@@ -25,6 +25,8 @@ describe('glossary', () => {
   });
 
   it.each([
+    ['married', 'en', 'marriage'],
+    ['taraaweeh', 'en', 'tarawih'],
     ['orucumu', 'tr', 'fasting'],
     ['duası', 'tr', 'supplication'],
     ['Ramazan’da', 'tr', 'ramadan'],
@@ -43,6 +45,9 @@ describe('glossary', () => {
   });
 
   it.each([
+    ['win', 'en'],
+    ['interested', 'en'],
+    ['dua', 'id'],
     ['fast', 'de'],
     ['ذهب', 'ar'],
     ['الأمر', 'ar'],

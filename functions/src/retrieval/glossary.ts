@@ -41,6 +41,7 @@ export interface ConceptMatch {
 }
 
 export const MAX_TERM_WORD_COUNT = 4;
+const MIN_FOLDED_LENGTH = 5;
 
 /**
  * In these languages a word must be a term plus a suffix. Their stemmers are too coarse to choose a
@@ -59,8 +60,15 @@ export function listTerms(concept: Concept, language: TermLanguage): string[] {
   return concept[language].split(', ');
 }
 
+/** Folds the ways to write a long vowel and a final ة: zakaah is zaka, and wudoo is wudu. */
+function foldTransliteration(word: string): string {
+  if (word.length < MIN_FOLDED_LENGTH) return word;
+  return word.replace(/aa/g, 'a').replace(/ee/g, 'i').replace(/o[ou]/g, 'u').replace(/ah$/, 'a');
+}
+
 function getKey(words: string[], language: TermLanguage): string {
-  const isStemmed = language !== 'any' && !SUFFIX_PATTERNS[language];
+  if (language === 'any') return words.map(foldTransliteration).join(' ');
+  const isStemmed = !SUFFIX_PATTERNS[language];
   return words.map((word) => (isStemmed ? stemWord(word, language) : word)).join(' ');
 }
 

@@ -18,8 +18,14 @@ export interface RankedSource {
   isKeyVerse?: boolean;
 }
 
-/** How much of the question each token is, by token key. */
-export type TokenWeights = Map<string, number>;
+/** A token weighs as much as its best score among the verses, so a rare word weighs more. */
+export interface TokenWeights {
+  byKey: Map<string, number>;
+  /** Of all tokens but the optional ones. */
+  total: number;
+  /** The weight that a source must match to cover the whole question. */
+  required: number;
+}
 
 const MAX_TOKEN_COUNT = 32;
 /** About the score of a word that occurs once. */
@@ -41,12 +47,26 @@ export function matchTokens(searchIndex: SearchIndex, tokens: QueryToken[]): Tok
     });
 }
 
-export function getTokenWeights(verseMatches: TokenMatch[]): TokenWeights {
-  return new Map(verseMatches.map(({ key, maxScore }) => [key, maxScore || UNKNOWN_TOKEN_WEIGHT]));
-}
-
 export function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function getTokenWeights(verseMatches: TokenMatch[]): TokenWeights {
+  const getWeight = ({ maxScore }: TokenMatch): number => maxScore || UNKNOWN_TOKEN_WEIGHT;
+  const ownWeights = verseMatches
+    .filter(({ isOptional }) => !isOptional)
+    .map(getWeight)
+    .sort((first, second) => second - first);
+  return {
+    byKey: new Map(verseMatches.map((match) => [match.key, getWeight(match)])),
+    total: sumValues(ownWeights),
+    required: sumValues(ownWeights.slice(0, COVERAGE_TOKEN_COUNT)),
+  };
+}
+
+/** Returns `part / whole`, at most 1. A question of only optional tokens has a `whole` of 0. */
+export function computeShare(part: number, whole: number): number {
+  return part === 0 ? 0 : Math.min(1, part / whole);
 }
 
 export function computeCoverage(
@@ -54,16 +74,12 @@ export function computeCoverage(
   matches: TokenMatch[],
   weights: TokenWeights,
 ): number {
-  const matchedWeights = matches.map(({ key, scores, maxScore }) => {
-    const score = scores.get(rowId);
-    return score ? (weights.get(key) ?? 0) * Math.min(1, score / (FULL_MATCH_RATIO * maxScore)) : 0;
-  });
-  const largestWeights = matches
-    .filter(({ isOptional }) => !isOptional)
-    .map(({ key }) => weights.get(key) ?? 0)
-    .sort((first, second) => second - first);
-  const questionWeight = sumValues(largestWeights.slice(0, COVERAGE_TOKEN_COUNT));
-  return Math.min(1, sumValues(matchedWeights) / questionWeight);
+  const matchedWeights = matches.map(
+    ({ key, scores, maxScore }) =>
+      (weights.byKey.get(key) ?? 0) *
+      computeShare(scores.get(rowId) ?? 0, FULL_MATCH_RATIO * maxScore),
+  );
+  return computeShare(sumValues(matchedWeights), weights.required);
 }
 
 /** Returns the IDs of the best rows. Dropping the many low scores first keeps the sort short. */

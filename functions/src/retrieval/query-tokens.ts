@@ -1,5 +1,6 @@
 import { getLanguageDirection, isUiLanguage, type UiLanguage } from '@contracts/languages';
 
+import { isFalseFriend } from './false-friends';
 import { type Concept, matchConcept, MAX_TERM_WORD_COUNT } from './glossary';
 import { splitWords } from './search-terms';
 import { stemWord } from './stemming';
@@ -39,10 +40,12 @@ export function tokenizeQuery(
     const word = words[index] ?? '';
     const language = getIndexLanguage(word, questionLanguage);
     const nextWords = words.slice(index, index + MAX_TERM_WORD_COUNT);
-    const match = matchConcept(nextWords, [language, 'any', ...otherLanguages]);
-    const isIgnored =
-      (match?.wordCount ?? 1) === 1 &&
-      (/^(\d+|.)$/.test(word) || isStopWord(word, language) || isStopWord(word, questionLanguage));
+    const isFrequent =
+      /^(\d+|.)$/.test(word) || isStopWord(word, language) || isStopWord(word, questionLanguage);
+    const match = isFalseFriend(word, language)
+      ? null
+      : matchConcept(nextWords, [language, 'any', ...otherLanguages]);
+    const isIgnored = isFrequent && (match?.wordCount ?? 1) === 1;
     const concept = match?.concept ?? null;
     const key = concept?.en ?? stemWord(word, language);
     tokens.push({ key, word, language, concept, isStopWord: isIgnored });

@@ -19,6 +19,7 @@ const REQUESTED_SOURCE_COUNT = 2;
 /** A verse is cut later than other texts, because its end often holds the exception. */
 const MAX_VERSE_TOKENS = 300;
 const MAX_ENTRY_TOKENS = 170;
+const MIN_PASSAGE_TOKENS = 40;
 
 function interleaveLists<Item>(lists: Item[][]): Item[] {
   const maxLength = Math.max(...lists.map(({ length }) => length));
@@ -49,17 +50,6 @@ function readMatchedSources(
   return [...requestedSources, ...interleaveLists(otherLists)];
 }
 
-/** Takes passages in order, and skips one that does not fit. */
-function fillBudget(passages: Passage[], tokenBudget: number): Passage[] {
-  let remainingTokens = tokenBudget;
-  return passages.filter((passage) => {
-    const tokenCount = countPassageTokens(passage);
-    if (tokenCount > remainingTokens) return false;
-    remainingTokens -= tokenCount;
-    return true;
-  });
-}
-
 /** Returns the verses that the question names, then the best matches of every kind. */
 export function retrievePassages(corpus: Corpus, query: RetrievalQuery): Passage[] {
   const { language, tokenBudget } = query;
@@ -73,8 +63,16 @@ export function retrievePassages(corpus: Corpus, query: RetrievalQuery): Passage
     if (explicitSources.includes(source)) return tokenBudget / explicitSources.length;
     return source.kind === 'quran' ? MAX_VERSE_TOKENS : MAX_ENTRY_TOKENS;
   }
-  const passages = [...explicitSources, ...matchedSources].flatMap(
-    (source) => truncatePassage(createPassage(corpus, source), getMaxTokenCount(source)) ?? [],
-  );
-  return fillBudget(passages, tokenBudget);
+
+  const passages: Passage[] = [];
+  let remainingTokens = tokenBudget;
+  for (const source of [...explicitSources, ...matchedSources]) {
+    if (remainingTokens < MIN_PASSAGE_TOKENS) break;
+    const passage = truncatePassage(createPassage(corpus, source), getMaxTokenCount(source));
+    // A later, shorter passage may still fit.
+    if (!passage || countPassageTokens(passage) > remainingTokens) continue;
+    passages.push(passage);
+    remainingTokens -= countPassageTokens(passage);
+  }
+  return passages;
 }

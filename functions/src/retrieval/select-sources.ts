@@ -17,6 +17,7 @@ const MIN_COVERAGE = 0.65;
 const MIN_SCORE_RATIO = 0.6;
 /** A question may compare two terms, each of which is half of it. */
 const MIN_TERM_COVERAGE = 0.35;
+/** Kinds that reach this coverage keep the order of `KINDS`. */
 const COMPLETE_COVERAGE = 0.9;
 const MAX_ENTRY_COUNT = 200;
 
@@ -83,7 +84,7 @@ function listKeyEntries(tokens: QueryToken[]): string[] {
     .flatMap(({ sourceIds }) => sourceIds);
 }
 
-/** Returns the sources that match `query` well, by kind: the requested kind, then those that cover all of it. */
+/** Returns the sources that match `query` well, by kind: the requested kind, then by coverage. */
 export function selectSources(corpus: Corpus, query: AnalyzedQuery): KindMatches[] {
   const { verses, weights } = rankVerses(corpus, query.tokens);
   const entries = query.isGeneral ? [] : rankEntries(corpus, query.tokens, weights);
@@ -100,7 +101,7 @@ export function selectSources(corpus: Corpus, query: AnalyzedQuery): KindMatches
     const sourceIds = kind === 'quran' ? fuseRankings(rankings) : [...new Set(rankings.flat())];
     const coverage = candidateIds.length > 0 ? 1 : (ranking[0]?.coverage ?? 0);
     const isRequested = conceptNames.includes(KIND_CONCEPTS[kind] ?? '');
-    const priority = isRequested ? 2 : Number(coverage >= COMPLETE_COVERAGE);
+    const priority = isRequested ? 2 : Math.min(coverage, COMPLETE_COVERAGE);
     return { kind, sourceIds, isRequested, priority };
   }).sort((first, second) => second.priority - first.priority);
 }

@@ -7,9 +7,8 @@ import type { UiLanguage } from '@contracts/languages';
 const AFFIX_PATTERNS: Record<UiLanguage, RegExp[]> = {
   en: [
     /(?<=..[^isu])s$/,
-    /(?<=[aeiouy].+)(?<=...)(ing|ed)$/,
+    /(?<=..([bdgmnpt]))\1(ing|ed)$|(?<=[aeiouy].+)(?<=...)(ing|ed)$/,
     /(?<=...)(ie|[eiy])$/,
-    /(?<=..(.))\1$/,
   ],
   de: [/(?<=...)(ern|e[mnrs]|[es])$/, /(?<=....)(en|er|st)$/],
   fr: [/(?<=...)[sx]$/, /(?<=....)(ement|ation|ent|e[erz]|e)$/],
@@ -33,7 +32,12 @@ const AFFIX_PATTERNS: Record<UiLanguage, RegExp[]> = {
   bn: [/(?<=...)(গুলোর|গুলো|দেরকে|দের|সমূহ|য়ের|ের|েরা|রা|কে|তে|টি|টা|য়|ে)$|(?<=...[ািীো]|..ু)র$/],
 };
 
+/** One syllable before a silent e, which must stay: "wine" is not "win", and "wiping" is "wipe". */
+const SHORT_ENGLISH_STEM = /^([^aeiou]*[aeiou][^aeiouwxy])(?:e[ds]?|ing)$/;
+
 export function stemWord(normalizedWord: string, language: UiLanguage): string {
+  if (language === 'en' && SHORT_ENGLISH_STEM.test(normalizedWord))
+    return normalizedWord.replace(SHORT_ENGLISH_STEM, '$1e');
   return AFFIX_PATTERNS[language].reduce(
     (stem, pattern) => stem.replace(pattern, ''),
     normalizedWord,

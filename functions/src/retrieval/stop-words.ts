@@ -8,7 +8,7 @@ const FRAMING_WORDS: Record<UiLanguage, string> = {
   en: `according allaah allah allowed god ayah concerning difference evidence explain hadith hadeeth hadiths halal haraam
     haram hello hi islam islamic islamically mean meaning means mention mentioned ok okay perform
     permissible permitted question quran ruling rulings say says surah soorah tell thanks verse verses`,
-  de: `allah bedeutet fast gott bedeutung danke erkläre erlaubt hadith hadithe halal hallo haram islam koran quran sagen
+  de: `allah bedeutet gott bedeutung danke erkläre erlaubt hadith hadithe halal hallo haram islam koran quran sagen
     sagt sure verrichte verrichtet vers`,
   tr: `açıkla allah alınır anlamı ayet ayeti ayetini ayette caiz demek demektir der hadis hadisler haram helal
     hükmü islam islamda kuran merhaba sure suresi teşekkürler yapılır`,
