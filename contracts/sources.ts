@@ -21,7 +21,7 @@ export const quranSourceSchema = z.object({
 });
 export type QuranSource = z.infer<typeof quranSourceSchema>;
 
-export const hadithSourceSchema = z.object({
+const hadithSourceSchema = z.object({
   kind: z.literal('hadith'),
   id: z.string(),
   arabic: z.string(),
@@ -33,7 +33,7 @@ export const hadithSourceSchema = z.object({
 });
 export type HadithSource = z.infer<typeof hadithSourceSchema>;
 
-export const supplicationSourceSchema = z.object({
+const supplicationSourceSchema = z.object({
   kind: z.literal('dua'),
   id: z.string(),
   title: z.string(),
@@ -45,7 +45,7 @@ export const supplicationSourceSchema = z.object({
 });
 export type SupplicationSource = z.infer<typeof supplicationSourceSchema>;
 
-export const fiqhSourceSchema = z.object({
+const fiqhSourceSchema = z.object({
   kind: z.literal('fiqh'),
   id: z.string(),
   language: languageCodeSchema,
@@ -56,7 +56,7 @@ export const fiqhSourceSchema = z.object({
 });
 export type FiqhSource = z.infer<typeof fiqhSourceSchema>;
 
-export const termSourceSchema = z.object({
+const termSourceSchema = z.object({
   kind: z.literal('term'),
   id: z.string(),
   language: languageCodeSchema,
@@ -68,7 +68,7 @@ export const termSourceSchema = z.object({
 export type TermSource = z.infer<typeof termSourceSchema>;
 
 /** A user's attachment. It is never presented as a library source. */
-export const fileSourceSchema = z.object({
+const fileSourceSchema = z.object({
   kind: z.literal('file'),
   id: z.string(),
   fileName: z.string(),

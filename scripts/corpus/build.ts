@@ -19,7 +19,7 @@ import {
 import { openSourceFiles, type SourceFiles } from './source-files';
 import { writeDatabase } from './write-database';
 
-export function importSources(manifest: Manifest, sourceDirectory: string): ImportedData {
+function importSources(manifest: Manifest, sourceDirectory: string): ImportedData {
   const openFiles = (directory: string): SourceFiles =>
     openSourceFiles(manifest, sourceDirectory, directory);
   const verses = importQuran(openFiles('tanzil'));

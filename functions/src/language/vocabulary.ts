@@ -72,8 +72,8 @@ export const LATIN_PROFILES: LanguageProfile[] = [
   },
   {
     language: 'es',
-    words: `a ahora al algo aquí como con cuál cuando cuántos de del donde el ella en es esa ese eso esta
-      estoy fue gusta ha has hace hacer hay la las le lo los más me mi mucho muy nada no nos para pero por
+    words: `a al algo aquí como con cuál cuando cuántos de del donde el ella en es esa ese eso esta
+      estoy fue gusta ha hace hacer hay la las le lo los más me mi mucho muy nada no nos para pero por
       puede puedo que quién quiero se ser si significa sin sobre son soy su sus te tengo tiene todo tu
       un una y ya yo`,
     spelling: /[ñáíóú]|..(ado|ados|idad|amos|iendo|ando)$/,
@@ -106,7 +106,7 @@ export const LATIN_PROFILES: LanguageProfile[] = [
   {
     language: 'sw',
     words: `au baada cha gani hapa hii hiyo huu huyu je jinsi juu kama katika kila kuhusu kuna kuwa kwa
-      kwamba kwenye la lakini lini maana mimi mtu na nani ngapi ni nini sana sasa habari si sisi vipi wa wakati
+      kwamba kwenye la lakini lini maana mimi mtu na nani ngapi ni nini sana sasa si sisi vipi wa wakati
       wako wangu wapi watu wewe ya yako yake yangu yeye za`,
     spelling: /^(mw|[au]na[a-z]{3}|ni(na|li|me|ta)..|tu(na|li)..|wa(na|li)k|ali[a-z]{4})/,
   },
@@ -143,7 +143,7 @@ export const ARABIC_SCRIPT_PROFILES: LanguageProfile[] = [
   },
   {
     language: 'fa',
-    words: `${FUNCTION_WORDS.fa} امروز بگیرم توضیح خوب دارید دوست کار کجایی معنای نمی هستی هستید هیچ`,
+    words: `${FUNCTION_WORDS.fa} امروز بگیرم توضیح خوب دارید دوست کار معنای نمی هیچ`,
     spelling: /[پچژگکی\u200C]/,
   },
   { language: 'ur', words: `${FUNCTION_WORDS.ur} طریقہ مطلب`, spelling: /[ٹڈڑںھےہۃۂپچژگکی]/ },
