@@ -2,6 +2,8 @@ import { rm } from 'node:fs/promises';
 
 import { build, type Metafile } from 'esbuild';
 
+const PDF_WORKER_PATH = 'functions/src/attachments/extraction/pdf-text-worker.mjs';
+
 /** Bundles a functions entry. Code splitting keeps each dynamic import out of the startup path. */
 export async function bundleFunctions(
   entryPath: string,
@@ -9,7 +11,8 @@ export async function bundleFunctions(
 ): Promise<Metafile> {
   await rm(outputDirectory, { recursive: true, force: true });
   const { metafile } = await build({
-    entryPoints: [entryPath],
+    entryPoints: [entryPath, PDF_WORKER_PATH],
+    entryNames: '[name]',
     outdir: outputDirectory,
     outExtension: { '.js': '.mjs' },
     bundle: true,

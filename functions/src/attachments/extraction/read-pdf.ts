@@ -6,6 +6,7 @@ import { MAX_IMAGE_DIMENSION } from '@contracts/attachments';
 import { AppError } from '@contracts/errors';
 
 import { isTextGarbled, isTextMissing, repairPageText } from './pdf-text-layer';
+import { readPdfTexts } from './read-pdf-texts';
 import type { TranscribeMedia } from './transcribe-media';
 import type { Page } from '../attachment-content';
 import { assertWithinLimit } from '../attachment-limits';
@@ -15,10 +16,10 @@ const END_OF_FILE_MARKER = '%%EOF';
 /** Some writers pad a file after its end-of-file marker. */
 const MAX_TRAILING_BYTES = 8_192;
 
-/** Returns the text layer of `page`, or null if the page must be transcribed. */
-function readTextLayer(page: PDFiumPage): string | null {
-  const text = repairPageText(page.getText());
-  const getObjectTypes = (): string[] => [...page.objects()].map(({ type }) => type);
+/** Returns the repaired `rawText` of a page, or null if the page must be transcribed. */
+function checkTextLayer(rawText: string, loadPage: () => PDFiumPage): string | null {
+  const text = repairPageText(rawText);
+  const getObjectTypes = (): string[] => [...loadPage().objects()].map(({ type }) => type);
   return isTextMissing(text, getObjectTypes) || isTextGarbled(text) ? null : text;
 }
 
@@ -31,9 +32,16 @@ async function renderPageJpeg(page: PDFiumPage): Promise<Buffer> {
     .toBuffer();
 }
 
-function readPages(document: PDFiumDocument, transcribeMedia: TranscribeMedia): Promise<Page[]> {
+async function readPages(
+  bytes: Buffer,
+  document: PDFiumDocument,
+  transcribeMedia: TranscribeMedia,
+): Promise<Page[]> {
   assertWithinLimit('pageCount', document.getPageCount());
-  const textLayers = Array.from(document.pages(), readTextLayer);
+  const rawTexts = await readPdfTexts(bytes, document.getPageCount());
+  const textLayers = rawTexts.map((rawText, pageIndex) =>
+    checkTextLayer(rawText, () => document.getPage(pageIndex)),
+  );
   assertWithinLimit('transcribedPageCount', textLayers.filter((text) => text === null).length);
 
   async function transcribePage(pageIndex: number): Promise<string> {
@@ -61,5 +69,5 @@ export async function readPdfPages(
   }
   // WebAssembly memory never shrinks, so each file gets its own instance.
   const library = await PDFiumLibrary.init();
-  return readPages(await library.loadDocument(bytes), transcribeMedia);
+  return readPages(bytes, await library.loadDocument(bytes), transcribeMedia);
 }
