@@ -4,7 +4,13 @@ const PREREQUISITES = {
   java: { commands: ['java'], name: 'Java 17 or later, which runs the Firestore emulator' },
   firebase: { commands: ['firebase'], name: 'the Firebase CLI' },
   chromium: {
-    commands: [process.env.CHROMIUM_PATH ?? 'chromium', 'chromium-browser', 'google-chrome'],
+    // The headless shell opens a page about three times faster than the full browser.
+    commands: [
+      process.env.CHROMIUM_PATH ?? 'chromium-headless-shell',
+      'chromium',
+      'chromium-browser',
+      'google-chrome',
+    ],
     name: 'Chromium, on PATH or in CHROMIUM_PATH',
   },
 };
