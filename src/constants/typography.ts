@@ -6,6 +6,8 @@ export interface Typeface extends Record<FontWeight, FontFamily> {
   italic?: FontFamily;
   /** The line height, in em, below which the script's marks are clipped. */
   minLineHeight: number;
+  /** How far, in em, a line's first letter can extend past its advance width. */
+  overhang?: number;
 }
 
 export const TYPEFACES = {
@@ -33,6 +35,7 @@ export const TYPEFACES = {
     medium: 'NotoNastaliqUrdu_400Regular',
     semibold: 'NotoNastaliqUrdu_600SemiBold',
     minLineHeight: 2.3,
+    overhang: 0.3,
   },
   bengali: {
     regular: 'NotoSansBengali_400Regular',
@@ -64,7 +67,7 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const TEXT_SIZES = ['S', 'M', 'L', 'XL'] as const;
-export type TextSize = (typeof TEXT_SIZES)[number];
+type TextSize = (typeof TEXT_SIZES)[number];
 export const TEXT_SCALES: Record<TextSize, number> = { S: 0.875, M: 1, L: 1.15, XL: 1.3 };
 
 /** Limits the system font scale in fixed bars, which would otherwise crowd out the content. */
@@ -76,6 +79,6 @@ export const SCRIPTURE_TYPE = {
   fontSize: 24,
   compactFontSize: 20,
   lineHeight: 2.3,
-  verticalPadding: 0.25,
+  verticalPadding: 0.32,
 } as const;
 export const ARABIC_FONT_SCALE_RANGE = { min: 0.8, max: 2 } as const;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/common/AppIcon';
-import { Dialog } from '@/components/common/Dialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { IconButton } from '@/components/common/IconButton';
 import { SPACING } from '@/constants/layout';
 import { useAttachFlow } from '@/hooks/attachments/use-attach-flow';
@@ -26,16 +26,14 @@ function CameraDeniedDialog({
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       isOpen={isOpen}
       onClose={onClose}
       icon="camera-off-outline"
       title={t('attachments.cameraDeniedTitle')}
       message={t('attachments.cameraDeniedMessage')}
-      actions={[
-        { label: t('common.notNow'), variant: 'text', onPress: onClose },
-        { label: t('common.openSystemSettings'), onPress: openSystemSettings },
-      ]}
+      cancelLabel={t('common.notNow')}
+      confirmAction={{ label: t('common.openSystemSettings'), onPress: openSystemSettings }}
     />
   );
 }

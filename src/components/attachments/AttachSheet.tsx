@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { Section } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
 import type { AttachFlow } from '@/hooks/attachments/use-attach-flow';
 
@@ -12,7 +12,9 @@ export function AttachSheet({ flow }: { flow: AttachFlow }): ReactNode {
   const documentRow: ListRowProps = {
     icon: 'file-document-outline',
     title: t('attachments.document'),
-    description: t(flow.canAttachMedia ? 'attachments.allFileTypes' : 'attachments.documentTypes'),
+    description: t(
+      flow.canAttachMedia ? 'attachments.allFileTypes' : 'subscription.features.documents',
+    ),
     onPress: flow.pickDocuments,
   };
   const mediaRows: ListRowProps[] = [
@@ -32,7 +34,7 @@ export function AttachSheet({ flow }: { flow: AttachFlow }): ReactNode {
   const upgradeRow: ListRowProps = {
     icon: 'lock-outline',
     title: t('attachments.moreWithPlan', { plan: t('plans.tier3') }),
-    description: t('attachments.mediaTypes'),
+    description: t('subscription.features.media'),
     onPress: flow.openPlans,
   };
   const rows = flow.canAttachMedia ? [documentRow, ...mediaRows] : [documentRow, upgradeRow];
@@ -43,11 +45,11 @@ export function AttachSheet({ flow }: { flow: AttachFlow }): ReactNode {
       onClose={flow.closeOverlay}
       title={t('attachments.attach')}
     >
-      {rows.map((row) => (
-        <Card key={row.title}>
-          <ListRow {...row} />
-        </Card>
-      ))}
+      <Section>
+        {rows.map((row) => (
+          <ListRow key={row.title} {...row} />
+        ))}
+      </Section>
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {t('attachments.limits')}
       </AppText>

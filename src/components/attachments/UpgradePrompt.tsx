@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/common/Dialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 
@@ -14,29 +14,27 @@ interface UpgradePromptProps {
 export function UpgradePrompt({ isOpen, onClose, onOpenPlans }: UpgradePromptProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Dialog
+    <ConfirmDialog
       isOpen={isOpen}
       onClose={onClose}
       icon="paperclip"
       title={t('attachments.upgradeTitle')}
       message={t('attachments.upgradeMessage')}
-      actions={[
-        { label: t('common.notNow'), variant: 'text', onPress: onClose },
-        { label: t('attachments.seePlans'), onPress: onOpenPlans },
-      ]}
+      cancelLabel={t('common.notNow')}
+      confirmAction={{ label: t('subscription.seePlans'), onPress: onOpenPlans }}
     >
       <Section>
         <ListRow
           icon="file-document-outline"
           title={t('plans.tier2')}
-          description={t('attachments.documentTypes')}
+          description={t('subscription.features.documents')}
         />
         <ListRow
           icon="image-multiple-outline"
           title={t('plans.tier3')}
-          description={t('attachments.mediaTypes')}
+          description={t('subscription.features.media')}
         />
       </Section>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

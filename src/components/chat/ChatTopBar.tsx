@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { useIsNarrowLayout } from '@/components/common/use-is-narrow-layout';
 import { HistoryMenuButton } from '@/components/history/HistoryMenuButton';
 import { SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
@@ -19,6 +20,9 @@ function ChatTitle(): ReactNode {
   const isTemporary = useChatState((state) => state.isTemporary);
   const conversation = useConversation(useChatState((state) => state.conversationId));
   const project = useProject(useChatState((state) => state.projectId));
+  // The app's name is omitted where it would be truncated.
+  const appName = useIsNarrowLayout() ? null : t('common.appName');
+  const title = conversation?.title ?? (isTemporary ? t('temporaryChat.title') : appName);
   const lineProps = {
     numberOfLines: 1,
     maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
@@ -26,11 +30,18 @@ function ChatTitle(): ReactNode {
   };
   return (
     <View style={styles.titles}>
-      <View style={styles.line}>
-        <AppText role="heading" weight="semibold" isContent={Boolean(conversation)} {...lineProps}>
-          {conversation?.title ?? t(isTemporary ? 'temporaryChat.title' : 'common.appName')}
-        </AppText>
-      </View>
+      {title !== null && (
+        <View style={styles.line}>
+          <AppText
+            role="heading"
+            weight="semibold"
+            isContent={Boolean(conversation)}
+            {...lineProps}
+          >
+            {title}
+          </AppText>
+        </View>
+      )}
       {project && (
         <View style={styles.line}>
           <AppIcon name="folder-outline" size={14} color="primary" />

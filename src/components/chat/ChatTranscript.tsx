@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { CONTENT_COLUMN, RADII, SPACING } from '@/constants/layout';
@@ -56,7 +56,7 @@ export function ChatTranscript({ messages, focusedMessageId }: ChatTranscriptPro
         onStartReached={isFollowing ? undefined : loadEarlierMessages}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'interactive'}
         {...scrollProps}
       />
       {!isFollowing && (

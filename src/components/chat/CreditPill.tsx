@@ -6,6 +6,7 @@ import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { TONE_COLORS } from '@/components/common/tones';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsNarrowLayout } from '@/components/common/use-is-narrow-layout';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppearance } from '@/hooks/use-appearance';
@@ -17,6 +18,7 @@ export function CreditPill(): ReactNode {
   const { t } = useTranslation();
   const { colors, uiLanguage } = useAppearance();
   const { creditBalance } = usePlan();
+  const isNarrow = useIsNarrowLayout();
   const { content, background } =
     TONE_COLORS[creditBalance < MIN_CREDIT_BALANCE ? 'error' : 'primary'];
   return (
@@ -27,10 +29,16 @@ export function CreditPill(): ReactNode {
       onPress={() => openSubscription()}
       style={styles.touchTarget}
     >
-      <View style={[styles.pill, { backgroundColor: colors[background] }]}>
+      <View
+        style={[
+          styles.pill,
+          isNarrow && styles.narrowPill,
+          { backgroundColor: colors[background] },
+        ]}
+      >
         <AppIcon name="star-four-points" size={14} color={content} />
         <AppText
-          variant="secondary"
+          variant={isNarrow ? 'caption' : 'secondary'}
           weight="semibold"
           color={content}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -43,13 +51,20 @@ export function CreditPill(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: RADII.block },
+  touchTarget: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    borderRadius: RADII.block,
+  },
   pill: {
     minHeight: 30,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
   },
+  narrowPill: { paddingHorizontal: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, type Ref, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
@@ -11,13 +11,24 @@ import {
 import { useAppearance } from '@/hooks/use-appearance';
 import { getDirectionMark, getDominantScript, getScriptDirection } from '@contracts/text-direction';
 
-import { createTextStyle, getLanguageScript, isUrduText, selectTypeface } from './text-style';
+import {
+  createOverhangStyle,
+  createTextStyle,
+  createUiAlignmentStyle,
+  getLanguageScript,
+  isLatinText,
+  isUrduText,
+  selectTypeface,
+} from './text-style';
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorToken;
   isCentered?: boolean;
+  /** Starts at the UI's start edge in either text direction, as a row's or a header's title does. */
+  isAlignedWithUi?: boolean;
   /** For text of users, the model or the corpus: font and direction follow the text, not the UI. */
   isContent?: boolean;
   /** The content's language, where known. It implies `isContent`. */
@@ -33,6 +44,7 @@ export function AppText({
   weight,
   color = 'onSurface',
   isCentered,
+  isAlignedWithUi,
   isContent,
   language,
   plainText,
@@ -40,25 +52,28 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors, uiLanguage, textScale } = useAppearance();
+  const { colors, uiLanguage, textScale, direction: uiDirection } = useAppearance();
   const text = plainText ?? (typeof children === 'string' ? children : '');
   const contentScript = isContent || language ? getDominantScript(text) : null;
   const script = contentScript ?? getLanguageScript(language ?? uiLanguage);
   const direction = getScriptDirection(script);
   const typeface = selectTypeface(
-    script,
+    isLatinText(text) ? 'latin' : script,
     isUrduText(text, isContent ? language : (language ?? uiLanguage)),
     variant,
   );
+  const textStyle = createTextStyle(typeface, variant, textScale, direction, weight);
 
   return (
     <TypefaceContext value={typeface}>
       <Text
         {...textProps}
         style={[
-          createTextStyle(typeface, variant, textScale, direction, weight),
+          textStyle,
+          createOverhangStyle(typeface, textStyle.fontSize),
           { color: colors[color] },
           isCentered && { textAlign: 'center' },
+          isAlignedWithUi && createUiAlignmentStyle(direction, uiDirection),
           style,
         ]}
       >

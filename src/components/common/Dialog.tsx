@@ -11,8 +11,9 @@ import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { IconTile } from './IconTile';
 import { SpringEntrance } from './SpringEntrance';
+import { useIsNarrowLayout } from './use-is-narrow-layout';
 
-interface DialogProps {
+export interface DialogProps {
   isOpen: boolean;
   /** Called for the scrim and for Android's back button. */
   onClose: () => void;
@@ -22,7 +23,7 @@ interface DialogProps {
   message?: string;
   icon?: IconName;
   isDestructive?: boolean;
-  /** The confirming action comes last. */
+  /** They stay visible while the content scrolls. The confirming action comes last. */
   actions: ButtonProps[];
   children?: ReactNode;
 }
@@ -40,6 +41,7 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { colors } = useAppearance();
   const { top, bottom } = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Modal
       aria-label={title}
@@ -63,9 +65,14 @@ export function Dialog({
           style={StyleSheet.absoluteFill}
         />
         <SpringEntrance
+          onAccessibilityEscape={onClose}
           style={[
             styles.dialog,
-            { backgroundColor: colors.surface, marginVertical: Math.max(top, bottom, SPACING.lg) },
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.outlineVariant,
+              marginVertical: Math.max(top, bottom, SPACING.lg),
+            },
           ]}
         >
           <ScrollView
@@ -73,26 +80,30 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {icon && (
+            {icon && !isNarrow && (
               <View style={styles.icon}>
                 <IconTile icon={icon} isLarge isDestructive={isDestructive} />
               </View>
             )}
-            <AppText role="heading" variant="title" isCentered>
+            <AppText role="heading" variant={isNarrow ? 'subheading' : 'title'} isCentered>
               {title}
             </AppText>
             {message !== undefined && (
-              <AppText color="onSurfaceVariant" isCentered>
+              <AppText
+                variant={isNarrow ? 'secondary' : 'body'}
+                color="onSurfaceVariant"
+                isCentered
+              >
                 {message}
               </AppText>
             )}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} isCompact style={styles.action} {...action} />
-              ))}
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} isCompact style={styles.action} {...action} />
+            ))}
+          </View>
         </SpringEntrance>
       </KeyboardAvoidingView>
     </Modal>
@@ -105,16 +116,18 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_DIALOG_WIDTH,
     flexShrink: 1,
+    borderWidth: 1,
     borderRadius: RADII.dialog,
     overflow: 'hidden',
   },
-  content: { padding: SPACING.xxl, gap: SPACING.md },
+  content: { padding: SPACING.xxl, paddingBottom: SPACING.sm, gap: SPACING.md },
   icon: { alignItems: 'center' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: SPACING.sm,
-    marginTop: SPACING.sm,
+    padding: SPACING.xxl,
+    paddingTop: SPACING.md,
   },
   action: { flexGrow: 1, minWidth: 120, maxWidth: '100%' },
 });

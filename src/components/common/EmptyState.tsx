@@ -15,12 +15,13 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
+  isError?: boolean;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, action, isError }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} isLarge />
+      <IconTile icon={icon} isLarge isDestructive={isError} />
       <View style={styles.texts}>
         <AppText role="heading" variant="subheading" isCentered>
           {title}
@@ -44,6 +45,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   return (
     <EmptyState
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      isError={!isOffline}
       title={t(isOffline ? 'common.noConnection' : 'common.errorTitle')}
       message={t(`errors.${code}`)}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}

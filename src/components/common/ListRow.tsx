@@ -5,19 +5,17 @@ import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { RowLabels, type RowLabelsProps } from './RowLabels';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsNarrowLayout } from './use-is-narrow-layout';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
-  title: string;
-  description?: string;
+export interface ListRowProps
+  extends RowLabelsProps, Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
+  /** Omitted in a narrow layout. */
   icon?: IconName;
   /** Defaults to a chevron on a row that can be pressed; null shows nothing. */
   trailing?: ReactNode;
-  isDestructive?: boolean;
-  /** The title is content, not a UI string. */
-  isContent?: boolean;
   onPress?: () => void;
 }
 
@@ -28,26 +26,22 @@ export function ListRow({
   trailing,
   isDestructive,
   isContent,
+  language,
   onPress,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   const content = (
     <>
-      {icon && <IconTile icon={icon} isDestructive={isDestructive} />}
+      {icon && !isNarrow && <IconTile icon={icon} isDestructive={isDestructive} />}
       <View style={styles.texts}>
-        <AppText
-          weight="medium"
-          color={isDestructive ? 'error' : 'onSurface'}
+        <RowLabels
+          title={title}
+          description={description}
+          isDestructive={isDestructive}
           isContent={isContent}
-          style={styles.text}
-        >
-          {title}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="secondary" color="onSurfaceVariant" style={styles.text}>
-            {description}
-          </AppText>
-        )}
+          language={language}
+        />
       </View>
       {trailing === undefined && onPress ? <AppIcon name="chevron-right" size={20} /> : trailing}
     </>
@@ -84,6 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1, alignItems: 'flex-start' },
-  text: { maxWidth: '100%' },
+  texts: { flex: 1 },
 });

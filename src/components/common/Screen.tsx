@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppearance } from '@/hooks/use-appearance';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useGoBack } from '@/hooks/use-go-back';
 
 import { AppText } from './AppText';
@@ -50,6 +51,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const inputScrollProps = useFocusedInputScroll();
   const hasHeader = navigation !== 'none' || title !== undefined;
   return (
     <ScreenFrame>
@@ -68,7 +70,7 @@ export function Screen({
                 role="heading"
                 variant="subheading"
                 isContent={isContentTitle}
-                style={styles.titleText}
+                isAlignedWithUi
                 numberOfLines={2}
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
@@ -81,6 +83,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
+          {...inputScrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
@@ -105,8 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   headerWithoutButton: { paddingStart: SPACING.xl },
-  title: { flex: 1, alignItems: 'flex-start' },
-  titleText: { maxWidth: '100%' },
+  title: { flex: 1, paddingVertical: SPACING.xs },
   scrollContent: {
     ...CONTENT_COLUMN,
     flexGrow: 1,

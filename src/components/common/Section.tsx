@@ -9,11 +9,13 @@ import { Card } from './Card';
 
 interface SectionProps {
   title?: string;
+  /** Makes the rows a radio group with this accessibility label. */
+  radioGroupLabel?: string;
   children: ReactNode;
 }
 
 /** A label over a card, with a divider between its children. */
-export function Section({ title, children }: SectionProps): ReactNode {
+export function Section({ title, radioGroupLabel, children }: SectionProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.section}>
@@ -28,7 +30,7 @@ export function Section({ title, children }: SectionProps): ReactNode {
           {title}
         </AppText>
       )}
-      <Card>
+      <Card role={radioGroupLabel ? 'radiogroup' : undefined} aria-label={radioGroupLabel}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider bold />}

@@ -1,49 +1,36 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { useBackHandler } from '@/hooks/use-back-handler';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useRegisterSheet } from '@/hooks/use-open-sheets';
+import { useScreenReaderFocus } from '@/hooks/use-screen-reader-focus';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetBackdrop, SheetBackground, SheetFooter, SheetHandle } from './SheetParts';
 
 export const InsideSheetContext = createContext(false);
 
 const TOP_GAP = 48;
 
-export interface SheetProps {
+export interface SheetProps extends Omit<SheetHeaderProps, 'titleRef'> {
   isOpen: boolean;
-  onClose: () => void;
-  title: string;
-  /** The title is content, not a UI string. */
-  isContentTitle?: boolean;
-  subtitle?: string;
-  headerActions?: ReactNode;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({
-  isOpen,
-  onClose,
-  title,
-  isContentTitle,
-  subtitle,
-  headerActions,
-  footer,
-  children,
-}: SheetProps): ReactNode {
-  const { t } = useTranslation();
+export function Sheet({ isOpen, footer, children, ...headerProps }: SheetProps): ReactNode {
+  const { title, onClose } = headerProps;
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const [titleRef, focusTitle] = useScreenReaderFocus();
+  const inputScrollProps = useFocusedInputScroll();
   useBackHandler(isOpen, onClose);
   useRegisterSheet(isOpen);
 
@@ -65,6 +52,9 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={(index) => {
+        if (index === 0) focusTitle();
+      }}
       onDismiss={handleDismiss}
       accessible={false}
       accessibilityRole={null}
@@ -81,6 +71,7 @@ export function Sheet({
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
       <BottomSheetScrollView
+        {...inputScrollProps}
         enableFooterMarginAdjustment={Boolean(footer)}
         keyboardShouldPersistTaps="handled"
       >
@@ -90,30 +81,7 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: footer ? 0 : bottom + SPACING.lg }]}
         >
-          <View style={styles.header}>
-            <View style={styles.title}>
-              <AppText
-                role="heading"
-                variant="title"
-                isContent={isContentTitle}
-                style={styles.titleText}
-              >
-                {title}
-              </AppText>
-              {subtitle !== undefined && (
-                <AppText variant="secondary" color="onSurfaceVariant" style={styles.titleText}>
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            {headerActions}
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              color="onSurfaceVariant"
-              onPress={onClose}
-            />
-          </View>
+          <SheetHeader titleRef={titleRef} {...headerProps} />
           <InsideSheetContext value>{children}</InsideSheetContext>
         </View>
       </BottomSheetScrollView>
@@ -123,7 +91,4 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, alignItems: 'flex-start' },
-  titleText: { maxWidth: '100%' },
 });

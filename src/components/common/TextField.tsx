@@ -9,7 +9,7 @@ import { useAppearance } from '@/hooks/use-appearance';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 import { InsideSheetContext } from './Sheet';
-import { useInputProps } from './use-input-props';
+import { SINGLE_LINE_INPUT_STYLE, useInputProps } from './use-input-props';
 
 // The library types its ref as Gesture Handler's wrapper, which forwards to a plain TextInput.
 const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
@@ -41,7 +41,7 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="secondary" weight="medium" color="onSurfaceVariant">
+      <AppText variant="secondary" weight="semibold" color="onSurfaceVariant" style={styles.label}>
         {label}
       </AppText>
       <Input
@@ -57,7 +57,7 @@ export function TextField({
         style={[
           inputProps.style,
           styles.input,
-          multiline && styles.multiline,
+          multiline ? styles.multiline : SINGLE_LINE_INPUT_STYLE,
           {
             backgroundColor: colors.surface,
             borderColor: errorMessage ? colors.error : validBorderColor,
@@ -83,6 +83,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
+  label: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
   input: {
     minHeight: 48,
     borderWidth: 1,
@@ -91,6 +92,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   multiline: { minHeight: 120, maxHeight: 220, textAlignVertical: 'top' },
-  footer: { flexDirection: 'row', gap: SPACING.sm },
+  footer: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
   error: { flex: 1 },
 });

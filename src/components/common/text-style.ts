@@ -13,6 +13,13 @@ import type { Script } from '@contracts/text-direction';
 /** Letters that Urdu has and Arabic and Persian lack. */
 const URDU_LETTER_PATTERN = /[ٹڈڑںہھے]/;
 
+const LATIN_TEXT_PATTERN = /^[\u0020-\u024F€]+$/;
+
+/** Returns true for a number, price or brand name, which keeps the Latin font in every language. */
+export function isLatinText(text: string): boolean {
+  return LATIN_TEXT_PATTERN.test(text);
+}
+
 export function getLanguageScript(language: string): Script {
   if (language === 'bn') return 'bengali';
   return getLanguageDirection(language) === 'rtl' ? 'arabic' : 'latin';
@@ -48,5 +55,21 @@ export function createTextStyle(
     // Android aligns text by `direction`, iOS by `writingDirection`.
     direction,
     writingDirection: direction,
+  };
+}
+
+/** Widens the text's clipping box by the typeface's overhang, without moving the text. */
+export function createOverhangStyle({ overhang }: Typeface, fontSize = 0): TextStyle | null {
+  if (!overhang) return null;
+  const inset = Math.ceil(fontSize * overhang);
+  return { paddingHorizontal: inset, marginHorizontal: -inset };
+}
+
+/** Aligns text of `direction` with the start edge of a layout of `uiDirection`. */
+export function createUiAlignmentStyle(direction: Direction, uiDirection: Direction): TextStyle {
+  return {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    textAlign: direction === 'ltr' && uiDirection === 'rtl' ? 'right' : undefined,
   };
 }

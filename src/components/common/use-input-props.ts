@@ -1,9 +1,12 @@
-import type { TextInputProps, TextStyle } from 'react-native';
+import { Platform, type TextInputProps, type TextStyle } from 'react-native';
 
 import { useAppearance } from '@/hooks/use-appearance';
 import { getDominantScript, getScriptDirection } from '@contracts/text-direction';
 
 import { createTextStyle, getLanguageScript, isUrduText, selectTypeface } from './text-style';
+
+/** iOS draws a single-line input's text too low, and clips its descenders, if it has a line height. */
+export const SINGLE_LINE_INPUT_STYLE: TextStyle = { lineHeight: undefined };
 
 /** Returns the themed props of a text input whose font and direction follow `value`. */
 export function useInputProps(value: string): TextInputProps & { style: TextStyle } {
@@ -19,6 +22,8 @@ export function useInputProps(value: string): TextInputProps & { style: TextStyl
     value,
     placeholderTextColor: colors.onSurfaceVariant,
     cursorColor: colors.primary,
+    // iOS draws the caret and a translucent selection in this colour; Android, an opaque selection.
+    selectionColor: Platform.OS === 'ios' ? colors.primary : colors.primaryContainer,
     selectionHandleColor: colors.primary,
     keyboardAppearance: isDark ? 'dark' : 'light',
     style: {

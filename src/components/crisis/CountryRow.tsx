@@ -26,7 +26,7 @@ export function CountryRow({ selectedCountry }: { selectedCountry: Country }): R
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       >
-        <Section>
+        <Section radioGroupLabel={t('help.countryLabel')}>
           {countries.map((country) => (
             <RadioRow
               key={country.name}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
+import { RowLabels } from '@/components/common/RowLabels';
 import { Touchable } from '@/components/common/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
 import { useOpenHelpLink } from '@/hooks/crisis/use-open-help-link';
@@ -26,14 +27,7 @@ export function PhoneRow({ name, description, phoneNumber }: PhoneRowProps): Rea
       style={styles.row}
     >
       <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * textScale }]}>
-        <AppText weight="medium" language={uiLanguage} style={styles.text}>
-          {name}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="secondary" color="onSurfaceVariant" style={styles.text}>
-            {description}
-          </AppText>
-        )}
+        <RowLabels title={name} description={description} language={uiLanguage} />
       </View>
       <View style={[styles.number, { backgroundColor: colors.primary }]}>
         <AppIcon name="phone" size={18} color="onPrimary" />
@@ -55,8 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  texts: { flexGrow: 1, alignItems: 'flex-start' },
-  text: { maxWidth: '100%' },
+  texts: { flexGrow: 1 },
   number: {
     maxWidth: '100%',
     flexDirection: 'row',

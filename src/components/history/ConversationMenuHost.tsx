@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '@/components/common/ListRow';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { MoveToProjectSheet } from '@/components/projects/MoveToProjectSheet';
-import { useConversationActions } from '@/hooks/history/use-conversation-actions';
+import { useConversationMutations } from '@/hooks/history/use-conversation-mutations';
 import { useCanEditProjects } from '@/hooks/projects/use-projects';
 import type { Conversation } from '@contracts/conversations';
 
@@ -28,7 +28,7 @@ function ConversationOverlays({
   onChangeOverlay,
 }: ConversationOverlaysProps): ReactNode {
   const { t } = useTranslation();
-  const { renameConversation, moveConversation, deleteConversation } = useConversationActions();
+  const { renameConversation, moveConversation, deleteConversation } = useConversationMutations();
   const canEditProjects = useCanEditProjects();
   const { id, title, projectId } = conversation;
   const closeOverlay = (): void => onChangeOverlay(null);

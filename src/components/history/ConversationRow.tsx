@@ -7,7 +7,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useChatNavigation, useChatState } from '@/hooks/chat/use-chat';
 import { playLightHaptic } from '@/hooks/haptics';
-import { useConversationActions } from '@/hooks/history/use-conversation-actions';
+import { useConversationMutations } from '@/hooks/history/use-conversation-mutations';
 import { useExcerpt } from '@/hooks/history/use-history-search';
 import { useAppearance } from '@/hooks/use-appearance';
 import type { SearchResult } from '@/services/history/search-index';
@@ -37,7 +37,7 @@ export function ConversationRow({
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const { openConversation } = useChatNavigation();
-  const { deleteConversation } = useConversationActions();
+  const { deleteConversation } = useConversationMutations();
   const setMenuState = use(ConversationMenuContext);
   const isOpen = useChatState((state) => state.conversationId === conversation.id);
   const excerpt = useExcerpt({ conversation, match }, terms);
@@ -94,7 +94,7 @@ export function ConversationRow({
             terms={terms}
             weight="medium"
             numberOfLines={1}
-            style={styles.text}
+            isAlignedWithUi
           />
           {excerpt !== '' && (
             <HighlightedText
@@ -103,7 +103,7 @@ export function ConversationRow({
               variant="secondary"
               color="onSurfaceVariant"
               numberOfLines={match ? 2 : 1}
-              style={styles.text}
+              isAlignedWithUi
             />
           )}
         </Touchable>
@@ -124,12 +124,10 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'center' },
   texts: {
     minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'flex-start',
     justifyContent: 'center',
     paddingVertical: SPACING.sm,
     paddingStart: SPACING.md,
     paddingEnd: MIN_TOUCH_SIZE,
   },
-  text: { maxWidth: '100%' },
   menuButton: { position: 'absolute', end: 0 },
 });

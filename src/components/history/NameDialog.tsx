@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Dialog } from '@/components/common/Dialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { TextField } from '@/components/common/TextField';
 import { MAX_TITLE_LENGTH, titleSchema } from '@contracts/conversations';
 import { getErrorCode } from '@contracts/errors';
@@ -41,15 +41,12 @@ export function NameDialog({
   const requestErrorMessage = error ? t(`errors.${getErrorCode(error)}`) : undefined;
 
   return (
-    <Dialog
+    <ConfirmDialog
       isOpen
       title={title}
       onShow={() => setFocus('name')}
       onClose={onClose}
-      actions={[
-        { label: t('common.cancel'), variant: 'outlined', onPress: onClose },
-        { label: submitLabel, isLoading: isPending, onPress: submitForm },
-      ]}
+      confirmAction={{ label: submitLabel, isLoading: isPending, onPress: submitForm }}
     >
       <Controller
         control={control}
@@ -72,6 +69,6 @@ export function NameDialog({
           />
         )}
       />
-    </Dialog>
+    </ConfirmDialog>
   );
 }

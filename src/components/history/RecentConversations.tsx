@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { useConversations } from '@/hooks/history/use-history';
+import { useSortedConversations } from '@/hooks/history/use-history';
 import { useSyncStatus } from '@/hooks/history/use-sync-status';
 
 import { CacheNotices } from './CacheNotices';
@@ -22,7 +22,7 @@ export function RecentConversations({
   onOpenScreen,
 }: RecentConversationsProps): ReactNode {
   const { t } = useTranslation();
-  const conversations = useConversations();
+  const conversations = useSortedConversations();
   const { synchronize } = useSyncStatus('conversations');
 
   useEffect(() => {

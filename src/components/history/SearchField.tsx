@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppIcon } from '@/components/common/AppIcon';
 import { IconButton } from '@/components/common/IconButton';
-import { useInputProps } from '@/components/common/use-input-props';
+import { SINGLE_LINE_INPUT_STYLE, useInputProps } from '@/components/common/use-input-props';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppearance } from '@/hooks/use-appearance';
@@ -34,7 +34,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactNo
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onChangeText={onChangeQuery}
-        style={[inputProps.style, styles.input]}
+        style={[inputProps.style, SINGLE_LINE_INPUT_STYLE, styles.input]}
       />
       {query !== '' && (
         <IconButton

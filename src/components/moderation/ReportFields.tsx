@@ -33,7 +33,7 @@ export function CategoryField({ control }: FieldProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'category' });
   return (
     <>
-      <Section title={t('reports.categoryLabel')}>
+      <Section title={t('reports.categoryLabel')} radioGroupLabel={t('reports.categoryLabel')}>
         {REPORT_CATEGORIES.map((category) => (
           <RadioRow
             key={category}
@@ -63,7 +63,10 @@ export function SourceField({ control, sources }: FieldProps & { sources: Source
   ];
   const selectedOption = options.find(({ id }) => id === field.value) ?? wholeAnswer;
   return (
-    <Section title={t('reports.partLabel')}>
+    <Section
+      title={t('reports.partLabel')}
+      radioGroupLabel={isExpanded ? t('reports.partLabel') : undefined}
+    >
       {isExpanded ? (
         options.map((option) => (
           <RadioRow

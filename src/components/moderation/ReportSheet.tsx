@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import { Dialog } from '@/components/common/Dialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Sheet } from '@/components/common/Sheet';
 import { useReportTarget } from '@/hooks/moderation/use-report-action';
 import { useReportForm } from '@/hooks/moderation/use-report-form';
@@ -35,16 +35,13 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
           {t('reports.privacy')}
         </AppText>
       </Sheet>
-      <Dialog
+      <ConfirmDialog
         isOpen={step === 'confirmingExchange'}
         onClose={form.resumeEditing}
         icon="incognito"
         title={t('reports.temporaryTitle')}
         message={t('reports.temporaryMessage')}
-        actions={[
-          { label: t('common.cancel'), variant: 'outlined', onPress: form.resumeEditing },
-          { label: t('reports.temporaryConfirm'), onPress: form.confirmExchange },
-        ]}
+        confirmAction={{ label: t('reports.temporaryConfirm'), onPress: form.confirmExchange }}
       />
       <DiscardDialog
         isOpen={step === 'confirmingDiscard'}

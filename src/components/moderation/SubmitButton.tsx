@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ErrorText } from '@/components/common/ErrorText';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { getErrorCode } from '@contracts/errors';
 
@@ -20,7 +20,7 @@ export function SubmitButton({ label, isSending, error, onPress }: SubmitButtonP
   const isOffline = useIsOffline();
   return (
     <>
-      {isOffline && <Banner icon="cloud-off-outline" message={t('errors.network_unavailable')} />}
+      <OfflineNotice />
       {!isOffline && error && <ErrorText message={t(`errors.${getErrorCode(error)}`)} />}
       <Button label={label} isLoading={isSending} isDisabled={isOffline} onPress={onPress} />
     </>

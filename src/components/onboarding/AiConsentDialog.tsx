@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import { Dialog } from '@/components/common/Dialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { useGrantConsents } from '@/hooks/account/use-consents';
 import { useLegalDetails } from '@/hooks/account/use-legal-details';
 
@@ -19,20 +19,18 @@ export function AiConsentDialog({ isOpen, onClose }: AiConsentDialogProps): Reac
   const isStatementShown = useLegalDetails().data !== undefined;
   const grant = useGrantConsents();
   return (
-    <Dialog
+    <ConfirmDialog
       isOpen={isOpen}
       onClose={onClose}
       icon="earth"
       title={t('consents.aiProcessing')}
-      actions={[
-        { label: t('common.notNow'), variant: 'outlined', onPress: onClose },
-        {
-          label: t('consent.agree'),
-          isDisabled: !isStatementShown,
-          isLoading: grant.isPending,
-          onPress: () => grant.mutate(['ai_processing'], { onSettled: onClose }),
-        },
-      ]}
+      cancelLabel={t('common.notNow')}
+      confirmAction={{
+        label: t('consent.agree'),
+        isDisabled: !isStatementShown,
+        isLoading: grant.isPending,
+        onPress: () => grant.mutate(['ai_processing'], { onSettled: onClose }),
+      }}
     >
       <LegalDetailsLoader skeletonRowCount={1}>
         {(details) => (
@@ -41,6 +39,6 @@ export function AiConsentDialog({ isOpen, onClose }: AiConsentDialogProps): Reac
           </AppText>
         )}
       </LegalDetailsLoader>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

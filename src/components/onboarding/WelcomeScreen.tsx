@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Checkbox } from '@/components/common/Checkbox';
 import { ErrorText } from '@/components/common/ErrorText';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { CONTENT_COLUMN, MAX_DIALOG_WIDTH, SPACING } from '@/constants/layout';
 import { useSignIn } from '@/hooks/account/use-sign-in';
 import { IDENTITY_PROVIDERS, type IdentityProvider } from '@contracts/account';
@@ -14,7 +15,6 @@ import { PLANS, TRIAL_DAYS } from '@contracts/plans';
 import { LegalLink } from './LegalLink';
 import { ProviderButton } from './ProviderButton';
 import { WelcomeHeader } from './WelcomeHeader';
-import { OfflineNotice } from '../settings/OfflineNotice';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();

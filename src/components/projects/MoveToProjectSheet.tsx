@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '@/components/common/ListRow';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { NameDialog } from '@/components/history/NameDialog';
-import { useConversationActions } from '@/hooks/history/use-conversation-actions';
+import { useConversationMutations } from '@/hooks/history/use-conversation-mutations';
 import { useProjectActions, useProjects } from '@/hooks/projects/use-projects';
 import type { Conversation } from '@contracts/conversations';
 
@@ -20,7 +20,7 @@ export function MoveToProjectSheet({
   onClose,
 }: MoveToProjectSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { moveConversation } = useConversationActions();
+  const { moveConversation } = useConversationMutations();
   const { createProject } = useProjectActions();
   const [isCreating, setIsCreating] = useState(false);
   const projectItems = useProjects()

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/common/Dialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorText } from '@/components/common/ErrorText';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
@@ -33,6 +33,8 @@ export function ProjectMenu({ project, onDeleted }: ProjectMenuProps): ReactNode
       <IconButton
         icon="dots-vertical"
         label={t('history.optionsFor', { title: project.name })}
+        size={20}
+        color="onSurfaceVariant"
         onPress={() => setOverlay('menu')}
       />
       <MenuSheet
@@ -63,25 +65,21 @@ export function ProjectMenu({ project, onDeleted }: ProjectMenuProps): ReactNode
           onClose={closeOverlay}
         />
       )}
-      <Dialog
+      <ConfirmDialog
         isOpen={overlay === 'delete'}
         onClose={closeOverlay}
         icon="trash-can-outline"
         isDestructive
         title={t('projects.deleteTitle')}
         message={t('projects.deleteMessage')}
-        actions={[
-          { label: t('common.cancel'), variant: 'outlined', onPress: closeOverlay },
-          {
-            label: t('common.delete'),
-            variant: 'danger',
-            isLoading: deletion.isPending,
-            onPress: () => deletion.mutate(project.id),
-          },
-        ]}
+        confirmAction={{
+          label: t('common.delete'),
+          isLoading: deletion.isPending,
+          onPress: () => deletion.mutate(project.id),
+        }}
       >
         {deletion.error && <ErrorText message={t(`errors.${getErrorCode(deletion.error)}`)} />}
-      </Dialog>
+      </ConfirmDialog>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { ConversationMenuHost } from '@/components/history/ConversationMenuHost'
 import { returnToChat } from '@/components/history/return-to-chat';
 import { SyncPlaceholder } from '@/components/history/SyncPlaceholder';
 import { useChatNavigation } from '@/hooks/chat/use-chat';
-import { useConversations } from '@/hooks/history/use-history';
+import { useSortedConversations } from '@/hooks/history/use-history';
 import { useCanEditProjects, useProject } from '@/hooks/projects/use-projects';
 import { useGoBack } from '@/hooks/use-go-back';
 
@@ -36,7 +36,7 @@ export function ProjectScreen(): ReactNode {
   const { t } = useTranslation();
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const project = useProject(projectId);
-  const conversations = useConversations().filter(
+  const conversations = useSortedConversations().filter(
     (conversation) => conversation.projectId === projectId,
   );
   const canEdit = useCanEditProjects();

@@ -10,7 +10,7 @@ import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { NameDialog } from '@/components/history/NameDialog';
 import { SyncPlaceholder } from '@/components/history/SyncPlaceholder';
-import { useConversations } from '@/hooks/history/use-history';
+import { useSortedConversations } from '@/hooks/history/use-history';
 import { useCanEditProjects, useProjectActions, useProjects } from '@/hooks/projects/use-projects';
 
 import { ProjectMenu } from './ProjectMenu';
@@ -19,7 +19,7 @@ import { ProjectsIntroduction, ReadOnlyNotice } from './ProjectsUpgrade';
 function ProjectList(): ReactNode {
   const { t } = useTranslation();
   const projects = useProjects();
-  const conversations = useConversations();
+  const conversations = useSortedConversations();
   const canEdit = useCanEditProjects();
 
   if (projects.length === 0) {

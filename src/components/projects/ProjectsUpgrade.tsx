@@ -20,7 +20,7 @@ export function ProjectsIntroduction(): ReactNode {
       icon="folder-star-outline"
       title={t('projects.upgradeTitle', { plan: t('plans.tier3') })}
       message={t('projects.description')}
-      action={{ label: t('projects.seePlans'), variant: 'primary', onPress: openPlans }}
+      action={{ label: t('subscription.seePlans'), variant: 'primary', onPress: openPlans }}
     />
   );
 }
@@ -31,7 +31,7 @@ export function ReadOnlyNotice(): ReactNode {
   return (
     <View style={styles.notice}>
       <Banner icon="lock-outline" message={t('projects.readOnly', { plan: t('plans.tier3') })} />
-      <Button variant="tonal" label={t('projects.seePlans')} onPress={openPlans} />
+      <Button variant="tonal" label={t('subscription.seePlans')} onPress={openPlans} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { ScriptureText, VerseEndMark } from '@/components/common/ScriptureText';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { ARABIC_FONT_SCALE_RANGE } from '@/constants/typography';
+import { useIsSliderInverted } from '@/hooks/settings/use-is-slider-inverted';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 
@@ -23,6 +24,7 @@ export function ArabicSizeControl(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const updateSettings = useUpdateSettings();
+  const isInverted = useIsSliderInverted();
   const percent = useSettings((settings) => Math.round(settings.arabicFontScale * 100));
   const percentText = t('settings.percent', { percent });
 
@@ -48,6 +50,7 @@ export function ArabicSizeControl(): ReactNode {
           onPress={() => setPercent(percent - STEP_PERCENT)}
         />
         <Slider
+          inverted={isInverted}
           accessibilityLabel={t('settings.arabicSize')}
           accessibilityValue={{ text: percentText }}
           aria-valuenow={percent}

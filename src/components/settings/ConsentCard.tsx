@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/layout';
 import { useLegalDetails } from '@/hooks/account/use-legal-details';
 import { useAccount } from '@/hooks/use-session';
 import { useUiLanguage } from '@/hooks/use-settings';
-import { formatDate } from '@/i18n/format';
+import { formatDate, localizeDigits } from '@/i18n/format';
 import { type Consent, type ConsentType, getConsentStatus } from '@contracts/consents';
 
 import { WithdrawConsentButton } from './WithdrawConsentButton';
@@ -24,7 +24,10 @@ function ConsentRecord({ version, grantedAt, withdrawnAt }: Consent): ReactNode 
   return (
     <View>
       <AppText variant="secondary" color="onSurfaceVariant">
-        {t('consents.grantedOn', { version, date: formatDate(grantedAt, language) })}
+        {t('consents.grantedOn', {
+          version: localizeDigits(version, language),
+          date: formatDate(grantedAt, language),
+        })}
       </AppText>
       {withdrawnAt !== null && (
         <AppText variant="secondary" weight="medium" color="onSurfaceVariant">

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { Screen } from '@/components/common/Screen';
 import { AiConsentDialog } from '@/components/onboarding/AiConsentDialog';
 import { CONSENT_TYPES, type ConsentType } from '@contracts/consents';
 
 import { ConsentCard } from './ConsentCard';
-import { OfflineNotice } from './OfflineNotice';
 
 export function ConsentsScreen(): ReactNode {
   const { t } = useTranslation();

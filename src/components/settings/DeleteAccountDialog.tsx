@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Dialog } from '@/components/common/Dialog';
 import { TextField } from '@/components/common/TextField';
@@ -9,9 +10,11 @@ import { useDeletionForm } from '@/hooks/account/use-deletion-form';
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useDeletionForm();
+  const inputRef = useRef<TextInput>(null);
   return (
     <Dialog
       isOpen
+      onShow={() => inputRef.current?.focus()}
       onClose={onClose}
       title={t('deletion.title')}
       actions={[
@@ -30,11 +33,11 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
       ]}
     >
       <TextField
+        ref={inputRef}
         label={t('deletion.confirmationLabel', { word: form.expectedWord })}
         value={form.typedWord}
         errorMessage={form.errorMessage}
         onChangeText={form.setTypedWord}
-        autoFocus
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -6,13 +6,13 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useShowError } from '@/hooks/use-show-error';
 
 import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { OfflineNotice } from './OfflineNotice';
 import { ScreenIntro } from './ScreenIntro';
 
 export function DeleteAccountScreen(): ReactNode {
@@ -40,7 +40,7 @@ export function DeleteAccountScreen(): ReactNode {
       <Section title={t('consent.renewalTitle')}>
         <ListRow
           icon="storefront-outline"
-          title={t('deletion.manageSubscription')}
+          title={t('subscription.actions.manage')}
           onPress={() => billing.openSubscriptionManagement().catch(showError)}
         />
         <ListRow

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/common/EmptyState';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { useExportJob } from '@/hooks/account/use-export';
 
 import { ExportContents } from './ExportContents';
 import { ExportStatusCard } from './ExportStatusCard';
-import { OfflineNotice } from './OfflineNotice';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
-import { CreditBar } from '@/components/subscription/CreditBar';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { SPACING } from '@/constants/layout';
 import { useExportSharing, useRequestExport } from '@/hooks/account/use-export';
 import { useUiLanguage } from '@/hooks/use-settings';
@@ -34,7 +34,7 @@ function ExportProgress({ progress }: { progress: number }): ReactNode {
       aria-valuenow={percent}
       style={styles.progress}
     >
-      <CreditBar ratio={progress} />
+      <ProgressBar ratio={progress} />
       <AppText variant="secondary" color="onSurfaceVariant" isCentered>
         {t('settings.percent', { percent })}
       </AppText>
@@ -100,6 +100,7 @@ export function ExportStatusCard({ job }: { job: ExportJob | null }): ReactNode 
       <View aria-live="polite">
         <EmptyState
           icon={icon}
+          isError={job?.status === 'failed'}
           title={t(`export.${textKey}.title`)}
           message={t(`export.${textKey}.text`)}
         />

@@ -18,12 +18,12 @@ export function LanguageSheet({
   const changeLanguage = useChangeLanguage();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('settings.language')}>
-      <Section>
+      <Section radioGroupLabel={t('settings.language')}>
         {UI_LANGUAGES.map((language) => (
           <RadioRow
             key={language}
             title={LANGUAGE_NAMES[language]}
-            isContent
+            language={language}
             isSelected={language === uiLanguage}
             onPress={() => {
               onClose();

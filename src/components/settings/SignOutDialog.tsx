@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/common/Dialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { useSignOut } from '@/hooks/account/use-sign-out';
 
 interface SignOutDialogProps {
@@ -13,20 +13,17 @@ export function SignOutDialog({ isOpen, onClose }: SignOutDialogProps): ReactNod
   const { t } = useTranslation();
   const signOut = useSignOut();
   return (
-    <Dialog
+    <ConfirmDialog
       isOpen={isOpen}
       onClose={onClose}
       icon="logout"
       title={t('settings.signOutTitle')}
       message={t('settings.signOutText')}
-      actions={[
-        { label: t('common.cancel'), variant: 'outlined', onPress: onClose },
-        {
-          label: t('settings.signOut'),
-          isLoading: signOut.isPending,
-          onPress: () => signOut.mutate(undefined, { onSettled: onClose }),
-        },
-      ]}
+      confirmAction={{
+        label: t('settings.signOut'),
+        isLoading: signOut.isPending,
+        onPress: () => signOut.mutate(undefined, { onSettled: onClose }),
+      }}
     />
   );
 }

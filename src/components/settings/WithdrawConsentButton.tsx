@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { Dialog } from '@/components/common/Dialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { useWithdrawConsent } from '@/hooks/account/use-consents';
 import type { ConsentType } from '@contracts/consents';
 
@@ -26,17 +26,14 @@ export function WithdrawConsentButton({ type }: { type: ConsentType }): ReactNod
         isLoading={withdrawal.isPending}
         onPress={() => setIsDialogOpen(true)}
       />
-      <Dialog
+      <ConfirmDialog
         isOpen={isDialogOpen}
         onClose={closeDialog}
         icon="shield-off-outline"
         isDestructive
         title={t('consents.withdrawTitle')}
         message={t(`consents.effects.${type}`)}
-        actions={[
-          { label: t('common.cancel'), variant: 'outlined', onPress: closeDialog },
-          { label: t('consents.withdraw'), variant: 'danger', onPress: confirmWithdrawal },
-        ]}
+        confirmAction={{ label: t('consents.withdraw'), onPress: confirmWithdrawal }}
       />
     </>
   );

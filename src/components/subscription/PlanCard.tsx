@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { SPACING } from '@/constants/layout';
 import { usePlanStatus } from '@/hooks/billing/use-plan-status';
 import { useAppearance } from '@/hooks/use-appearance';
 import { usePlan } from '@/hooks/use-plan';
-
-import { CreditBar } from './CreditBar';
 
 const TRIAL_COLORS = {
   accent: 'scripture',
@@ -45,7 +44,7 @@ export function PlanCard({ outlook, hasPaymentProblem }: PlanCardProps): ReactNo
           {creditsText}
         </AppText>
       </View>
-      <CreditBar ratio={balanceRatio} color={accent} trackColor={outline} />
+      <ProgressBar ratio={balanceRatio} color={accent} trackColor={outline} />
       {hasPaymentProblem ? (
         <Banner icon="credit-card-off-outline" tone="error" message={outlook} />
       ) : (

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { Touchable } from '@/components/common/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { usePlanStatus } from '@/hooks/billing/use-plan-status';
 import { openSubscription } from '@/hooks/use-plan';
-
-import { CreditBar } from './CreditBar';
 
 /** The plan and its balance as a button. It fills the free width of a row. */
 export function PlanSummary(): ReactNode {
@@ -25,7 +24,7 @@ export function PlanSummary(): ReactNode {
       <AppText variant="secondary" weight="semibold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {title}
       </AppText>
-      <CreditBar ratio={balanceRatio} />
+      <ProgressBar ratio={balanceRatio} />
       <AppText
         variant="caption"
         color="onSurfaceVariant"

@@ -22,11 +22,24 @@ interface TierCardProps {
   onSelect: () => void;
 }
 
+function FeatureRow({ text }: { text: string }): ReactNode {
+  return (
+    <View style={styles.feature}>
+      <View style={styles.featureIcon}>
+        <AppIcon name="check" size={16} color="primary" />
+      </View>
+      <AppText variant="secondary" color="onSurfaceVariant" style={styles.featureText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 export function TierCard({ offer, badge, isSelected, onSelect }: TierCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const { credits } = PLANS[offer.tier];
-  const details = [
+  const features = [
     t('subscription.shortQuestions', { amount: credits / SHORT_QUESTION_CREDITS }),
     ...TIER_FEATURES[offer.tier].map((feature) => t(`subscription.features.${feature}`)),
   ];
@@ -62,16 +75,14 @@ export function TierCard({ offer, badge, isSelected, onSelect }: TierCardProps):
           </AppText>
         </View>
       </View>
-      <View style={styles.details}>
+      <View style={styles.credits}>
         <AppText variant="secondary" weight="medium">
           {t('subscription.monthlyCredits', { amount: credits })}
         </AppText>
-        {details.map((detail) => (
-          <AppText key={detail} variant="secondary" color="onSurfaceVariant">
-            {detail}
-          </AppText>
-        ))}
       </View>
+      {features.map((text) => (
+        <FeatureRow key={text} text={text} />
+      ))}
     </Touchable>
   );
 }
@@ -90,5 +101,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   price: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs, marginStart: 'auto' },
-  details: { gap: 2, paddingStart: INDICATOR_SIZE + SPACING.sm },
+  credits: { paddingStart: INDICATOR_SIZE + SPACING.sm },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  featureIcon: { width: INDICATOR_SIZE, alignItems: 'center' },
+  featureText: { flex: 1 },
 });

@@ -36,6 +36,7 @@ export function TierList({ selectedTier, nextTier, onSelect }: TierListProps): R
       <Card>
         <EmptyState
           icon={isOffline ? 'cloud-off-outline' : 'store-alert-outline'}
+          isError={!isOffline}
           title={t('subscription.offersUnavailable')}
           message={t(isOffline ? 'errors.network_unavailable' : 'errors.store_unavailable')}
           action={{ label: t('common.retry'), icon: 'refresh', onPress: () => void refetch() }}

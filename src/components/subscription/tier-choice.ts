@@ -2,7 +2,7 @@ import type { PaywallReason } from '@/hooks/use-plan';
 import { type Entitlement, getOngoingSubscription } from '@contracts/entitlement';
 import { type Plan, PLANS, type Tier, tierSchema } from '@contracts/plans';
 
-export type TierAction = 'subscribe' | 'upgrade' | 'downgrade' | 'manage';
+type TierAction = 'subscribe' | 'upgrade' | 'downgrade' | 'manage';
 
 /** Returns the tier that is selected at first: the current one, or one that resolves `reason`. */
 export function getSuggestedTier(plan: Plan, reason: PaywallReason | undefined): Tier {

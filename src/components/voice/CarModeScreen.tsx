@@ -91,7 +91,11 @@ export function CarModeScreen(): ReactNode {
           <Button label={t('common.openSystemSettings')} onPress={() => Linking.openSettings()} />
         )}
         {isCrisis && (
-          <Button label={t('help.title')} icon="lifebuoy" onPress={() => router.push('/help')} />
+          <Button
+            label={t('help.title')}
+            icon="hand-heart-outline"
+            onPress={() => router.push('/help')}
+          />
         )}
         <AppText variant="caption" color="onSurfaceVariant" isCentered>
           {t('common.disclaimer')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
@@ -11,9 +11,13 @@ import { useUpdateSettings } from '@/hooks/use-settings';
 import { useDictationLanguage } from '@/hooks/voice/use-dictation';
 import { UI_LANGUAGES, type UiLanguage } from '@contracts/languages';
 
+/** In dp at a text scale of 1. Larger text turns the two columns into one. */
+const MIN_CHIP_WIDTH = 84;
+
 export function DictationLanguageChips({ onChange }: { onChange: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppearance();
+  const { colors, textScale } = useAppearance();
+  const minWidth = MIN_CHIP_WIDTH * textScale * useWindowDimensions().fontScale;
   const selectedLanguage = useDictationLanguage();
   const updateSettings = useUpdateSettings();
 
@@ -34,13 +38,14 @@ export function DictationLanguageChips({ onChange }: { onChange: () => void }): 
             onPress={() => selectLanguage(language)}
             style={[
               styles.chip,
-              { backgroundColor: isSelected ? colors.primary : colors.surfaceVariant },
+              { minWidth, backgroundColor: isSelected ? colors.primary : colors.surfaceVariant },
             ]}
           >
             <AppText
               variant="secondary"
               weight="medium"
               language={language}
+              isCentered
               color={isSelected ? 'onPrimary' : 'onSurface'}
             >
               {LANGUAGE_NAMES[language]}
@@ -53,13 +58,13 @@ export function DictationLanguageChips({ onChange }: { onChange: () => void }): 
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
     flexGrow: 1,
+    flexBasis: '40%',
     minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
   },
 });

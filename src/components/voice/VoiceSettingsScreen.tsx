@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
@@ -44,20 +43,18 @@ function VoiceList(): ReactNode {
   return (
     <>
       <AppText color="onSurfaceVariant">{t('voice.picker.intro')}</AppText>
-      <View role="radiogroup" aria-label={t('voice.settingsTitle')}>
-        <Section title={LANGUAGE_NAMES[language]}>
-          {options.map(({ id, title, description }) => (
-            <RadioRow
-              key={id ?? 'default'}
-              title={title}
-              description={description || undefined}
-              icon={id === selectedVoiceId && isSamplePlaying ? 'volume-high' : 'play'}
-              isSelected={id === selectedVoiceId}
-              onPress={() => selectVoice(id)}
-            />
-          ))}
-        </Section>
-      </View>
+      <Section radioGroupLabel={t('voice.settingsTitle')} title={LANGUAGE_NAMES[language]}>
+        {options.map(({ id, title, description }) => (
+          <RadioRow
+            key={id ?? 'default'}
+            title={title}
+            description={description || undefined}
+            icon={id === selectedVoiceId && isSamplePlaying ? 'volume-high' : 'play'}
+            isSelected={id === selectedVoiceId}
+            onPress={() => selectVoice(id)}
+          />
+        ))}
+      </Section>
       <Banner icon="book-open-page-variant-outline" message={t('voice.picker.noRecitation')} />
     </>
   );

@@ -5,7 +5,7 @@ import type { SearchResult } from '@/services/history/search-index';
 import { createExcerpt, getSearchableText, parseSearchTerms } from '@/services/history/search-text';
 
 import { useRuntime } from '../use-runtime';
-import { useConversations } from './use-history';
+import { useSortedConversations } from './use-history';
 
 interface HistorySearch {
   terms: string[];
@@ -16,7 +16,7 @@ interface HistorySearch {
 
 export function useHistorySearch(query: string): HistorySearch {
   const { history } = useRuntime();
-  const conversations = useConversations();
+  const conversations = useSortedConversations();
   const terms = parseSearchTerms(useDeferredValue(query));
   const [progress, setProgress] = useState({ conversations, isComplete: false });
 

@@ -20,7 +20,7 @@ export function useConversation(conversationId: string): CachedConversation | un
 }
 
 /** Returns every conversation, newest first. */
-export function useConversations(): CachedConversation[] {
+export function useSortedConversations(): CachedConversation[] {
   const conversations = useHistoryState((state) => state.conversations);
   const pendingDeletionIds = useHistoryState((state) => state.pendingDeletionIds);
   return listConversations({ conversations, pendingDeletionIds });

@@ -6,7 +6,7 @@ import type { Conversation } from '@contracts/conversations';
 import type { Message } from '@contracts/messages';
 
 import { useRuntime } from '../use-runtime';
-import { useConversations } from './use-history';
+import { useSortedConversations } from './use-history';
 
 export interface SavedAnswer {
   questionText: string;
@@ -29,7 +29,9 @@ async function readSavedAnswers(
 /** Returns the saved answers from the cache, newest first, or undefined while they are being read. */
 export function useSavedAnswers(): SavedAnswer[] | undefined {
   const { history } = useRuntime();
-  const conversations = useConversations().filter(({ savedAnswerCount }) => savedAnswerCount > 0);
+  const conversations = useSortedConversations().filter(
+    ({ savedAnswerCount }) => savedAnswerCount > 0,
+  );
   return useQuery({
     queryKey: ['savedAnswers', conversations.map(({ id, revision }) => [id, revision])],
     queryFn: async () => {

@@ -67,6 +67,7 @@ function ParagraphFrame({
             weight="semibold"
             color="primary"
             language={language}
+            plainText={plainText}
             style={{ direction, writingDirection: direction }}
           >
             {marker}

@@ -7,14 +7,14 @@ import { showToast, TOAST_DURATION_MS } from '../use-toast';
 /** Outlasts the toast, whose timer starts one render later. */
 const UNDO_DURATION_MS = TOAST_DURATION_MS + 1_000;
 
-interface ConversationActions {
+interface ConversationMutations {
   /** Rejects, so that the form can show the error beside the typed title. */
   renameConversation: (conversationId: string, title: string) => Promise<void>;
   moveConversation: (conversationId: string, projectId: string | null) => void;
   deleteConversation: (conversationId: string) => void;
 }
 
-export function useConversationActions(): ConversationActions {
+export function useConversationMutations(): ConversationMutations {
   const { t } = useTranslation();
   const { history } = useRuntime();
   const showError = useShowError();

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/common/Banner';
 import { useIsOffline } from '@/hooks/use-is-offline';
+
+import { Banner } from './Banner';
 
 /** Says, while the device is offline, that the screen's action needs a connection. */
 export function OfflineNotice(): ReactNode {

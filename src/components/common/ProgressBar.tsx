@@ -5,19 +5,19 @@ import type { ColorToken } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { useAppearance } from '@/hooks/use-appearance';
 
-interface CreditBarProps {
+interface ProgressBarProps {
   /** From 0 to 1. */
   ratio: number;
   color?: ColorToken;
   trackColor?: ColorToken;
 }
 
-/** Decorative: the text beside it states the balance. */
-export function CreditBar({
+/** Decorative: the text beside it states the value. */
+export function ProgressBar({
   ratio,
   color = 'primary',
   trackColor = 'outlineVariant',
-}: CreditBarProps): ReactNode {
+}: ProgressBarProps): ReactNode {
   const { colors } = useAppearance();
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: colors[trackColor] }]}>
