@@ -32,7 +32,7 @@ export function formatNoticeTag(notice: NoticeType): string {
 }
 
 export function findTagIds(text: string): string[] {
-  return Array.from(text.matchAll(TAG_PATTERN), ([, tagId = '']) => tagId);
+  return text.match(TAG_PATTERN)?.map((tag) => tag.slice(2, -2)) ?? [];
 }
 
 export function replaceTags(text: string, getReplacement: (tagId: string) => string): string {

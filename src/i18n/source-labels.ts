@@ -1,5 +1,5 @@
 import type { NoticeType } from '@contracts/answer-tags';
-import { isUiLanguage, type UiLanguage } from '@contracts/languages';
+import { getLanguageDirection, isUiLanguage, type UiLanguage } from '@contracts/languages';
 import {
   formatVerseNumbers,
   formatVerseReference,
@@ -28,20 +28,26 @@ export function joinLabels(labels: (string | null)[], language: string): string 
 }
 
 /** Right-to-left languages name the surah instead of numbering it, so no number pair can be misread. */
-function formatVerseLabel(
-  key: 'sources.verseTitle' | 'sources.verseCitation',
+function formatVerseLabels(
   source: QuranSource,
   language: string,
-): string {
+): { title: string; reference: string } {
   const lng = getLabelLanguage(language);
-  const numbers =
-    i18n.dir(lng) === 'rtl' ? formatVerseNumbers(source) : formatVerseReference(source);
-  return i18n.t(key, { lng, surahName: source.surahName, numbers: localizeDigits(numbers, lng) });
+  const { surahName } = source;
+  const isRtl = getLanguageDirection(lng) === 'rtl';
+  const numbers = localizeDigits(
+    isRtl ? formatVerseNumbers(source) : formatVerseReference(source),
+    lng,
+  );
+  return {
+    title: i18n.t('sources.verseTitle', { lng, surahName, numbers }),
+    reference: isRtl ? `${surahName} ${numbers}` : numbers,
+  };
 }
 
 /** Returns the title of a source block, such as "Al-Baqarah 2:153". */
 export function formatSourceTitle(source: Source, language: string): string {
-  if (source.kind === 'quran') return formatVerseLabel('sources.verseTitle', source, language);
+  if (source.kind === 'quran') return formatVerseLabels(source, language).title;
   if (source.kind === 'file' && source.pageNumber !== null) {
     const page = i18n.t('sources.page', { lng: language, pageNumber: source.pageNumber });
     return joinLabels([source.fileName, page], language);
@@ -51,7 +57,7 @@ export function formatSourceTitle(source: Source, language: string): string {
 
 /** Returns the short reference that stands within a sentence. */
 export function formatSourceReference(source: Source, language: string): string {
-  if (source.kind === 'quran') return formatVerseLabel('sources.verseCitation', source, language);
+  if (source.kind === 'quran') return formatVerseLabels(source, language).reference;
   if (source.kind === 'fiqh') return i18n.t('sources.kinds.fiqh', { lng: language });
   return formatSourceTitle(source, language);
 }

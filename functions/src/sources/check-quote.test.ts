@@ -63,6 +63,12 @@ describe('a translation', () => {
     expect(summarizeResults(readTranslation(sourceId, 'en'))).toEqual([['exact', sourceId]]);
   });
 
+  it.each(['de', 'bs', 'ur', 'fa'])('of a long verse is found in %s', (language) => {
+    expect(summarizeResults(readTranslation('quran:2:255', language))).toEqual([
+      ['exact', 'quran:2:255'],
+    ]);
+  });
+
   it('has its differing word marked', () => {
     const message = readTranslation('quran:2:153', 'en').replace('prayer', 'money');
 

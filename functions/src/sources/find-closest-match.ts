@@ -5,6 +5,7 @@ import { compareWording, type WordingComparison } from './compare-wording';
 import { readVerse } from './read-source-context';
 import type { Corpus } from '../corpus/corpus';
 import { formatVerseId, parseVerseId, type VerseRange } from '../corpus/verse-range';
+import { detectLanguage } from '../language/detect-language';
 import { searchSources } from '../retrieval/search-sources';
 import { findSimilarNarrations, omitHonorifics } from '../verification/matching/match-narrations';
 import { matchVerses } from '../verification/matching/match-verses';
@@ -23,10 +24,10 @@ interface QuoteMatch extends WordingComparison {
 }
 
 const CANDIDATES_PER_LANGUAGE = 5;
-/** A longer text identifies its source well, and the cost of a comparison is quadratic. */
+/** A longer text identifies its language and source, and the cost of a comparison is quadratic. */
 const MAX_SHORT_TEXT_WORD_COUNT = 60;
 
-/** A quotation is too short for language detection, so every language of its script is searched. */
+/** Language detection is unreliable for a short text, so every language of its script is searched. */
 const TRANSLATION_LANGUAGES: Partial<Record<Script, UiLanguage[]>> = {
   latin: ['en', 'de', 'tr', 'bs', 'id', 'fr'],
   arabic: ['ur', 'fa'],
@@ -108,7 +109,11 @@ function matchArabic(corpus: Corpus, text: string): QuoteMatch[] {
 /** Returns the stored text that is most similar to `text`. A verse precedes a hadith that quotes it. */
 export function findClosestMatch(corpus: Corpus, text: string): QuoteMatch | undefined {
   const script = getDominantScript(text);
-  const languages = (script && TRANSLATION_LANGUAGES[script]) ?? [];
+  const isLong = splitWords(text).length > MAX_SHORT_TEXT_WORD_COUNT;
+  const onlyLanguage = isLong ? (detectLanguage(text) ?? 'en') : null;
+  const languages = ((script && TRANSLATION_LANGUAGES[script]) ?? []).filter(
+    (language) => onlyLanguage === null || language === onlyLanguage,
+  );
   const isVerse = ({ sourceId }: QuoteMatch): number => Number(sourceId.startsWith('quran:'));
   return [
     ...(script === 'arabic' ? matchArabic(corpus, text) : []),

@@ -36,6 +36,7 @@ export function createAnswerProcessor({
 
   /** Collects the follow-up part of `text`, and returns the part that belongs to the answer. */
   function separateFollowUps(text: string): string {
+    if (followUpText === null && !text.includes(FOLLOW_UPS_MARKER)) return text;
     const parts = text.split(FOLLOW_UPS_MARKER);
     const answerText = followUpText === null ? (parts.shift() ?? '') : '';
     if (parts.length > 0) followUpText = (followUpText ?? '') + parts.join('\n');

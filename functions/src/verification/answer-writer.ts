@@ -15,7 +15,8 @@ export interface AnswerWriter {
 const MAX_PENDING_LENGTH = 400;
 const BOLD_MARKER = '**';
 
-const TOKEN_PATTERN = /\[\[[^\]]+\]\]|[^]/g;
+/** A tag, a run of common letters, or one code unit. */
+const TOKEN_PATTERN = /\[\[[^\]]+\]\]|[a-zء-ي]+|[^]/g;
 const LETTER_PATTERN = /^\p{L}/u;
 const INLINE_MARKUP_PATTERN = /^[\s*_]/;
 const LIST_NUMBER_PATTERN = /^\s*\p{Nd}+[.)] /u;

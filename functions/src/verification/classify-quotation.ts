@@ -1,6 +1,6 @@
 import { isFormula } from './formulas';
 import { findExactNarration } from './matching/match-narrations';
-import { matchVerses, type VerseMatch } from './matching/match-verses';
+import { hasQuranicVocabulary, matchVerses, type VerseMatch } from './matching/match-verses';
 import { splitWords, type Word } from './matching/words';
 import { findLastCue, type QuotationKind } from './quotation-cues';
 import { ORNATE_PARENTHESIS_PATTERN, VOWEL_MARK_PATTERN } from './quotation-patterns';
@@ -63,10 +63,9 @@ function classifySupposedVerse(
 
 /** Narrations differ in wording, so a near miss of a hadith is reported but never corrected. */
 function classifySupposedHadith(corpus: Corpus, words: Word[]): Classification {
-  const match =
-    words.length >= MIN_WORD_COUNTS.delimited
-      ? matchVerses(corpus, words, { candidateCount: 1 })
-      : null;
+  const canBeVerse =
+    words.length >= MIN_WORD_COUNTS.delimited && hasQuranicVocabulary(corpus, words);
+  const match = canBeVerse ? matchVerses(corpus, words, { candidateCount: 1 }) : null;
   if (match?.equalWordCount === words.length) return classifyAsVerse(match);
   const narration = findExactNarration(corpus, words);
   return { kind: 'hadith', isExact: narration !== null, sourceId: narration?.sourceId ?? null };

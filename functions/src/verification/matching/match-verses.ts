@@ -68,19 +68,27 @@ function compareWithPassage(
   const [first, last] = [verses[0], verses.at(-1)];
   if (!first || !last) return null;
 
-  const hasWrongVowel = pairs.some(({ word, storedWord }) => hasVowelConflict(word, storedWord));
+  const isExact =
+    exactRange !== null &&
+    !pairs.some(({ word, storedWord }) => hasVowelConflict(word, storedWord));
   return {
     range: {
       surahNumber: first.surahNumber,
       firstVerse: first.verseNumber,
       lastVerse: last.verseNumber,
     },
-    isExact: exactRange !== null && !hasWrongVowel,
+    isExact,
     verseWords: verses.flatMap(getVerseWords),
     equalWordCount: exactRange ? words.length : pairs.filter(({ isEqual }) => isEqual).length,
     sharedWordCount: exactRange ? words.length : pairs.length,
     score,
   };
+}
+
+/** A quick test that rules out most texts that are not from the Qur'an. One word may be spelled differently. */
+export function hasQuranicVocabulary(corpus: Corpus, words: Word[]): boolean {
+  const { hasWord } = getVerseIndex(corpus);
+  return words.filter(({ normalized }) => !hasWord(normalized)).length <= 1;
 }
 
 /** Returns the closest verses, or null if none shares a word. The first call builds the index. */
@@ -98,8 +106,15 @@ export function matchVerses(
 
   let closestMatch: VerseMatch | null = null;
   for (const verseIndex of new Set([...citedIndexes, ...foundIndexes])) {
-    const passage = readPassage(verses, verseIndex, words.length);
-    const match = compareWithPassage(words, passage, getWeight);
+    const compareWithMargin = (margin: number): VerseMatch | null =>
+      compareWithPassage(words, readPassage(verses, verseIndex, margin), getWeight);
+    // The words that the verse lacks may be those of its neighbours.
+    const verseMatch = compareWithMargin(0);
+    const missingWordCount = words.length - (verseMatch?.equalWordCount ?? 0);
+    const match =
+      missingWordCount === 0
+        ? verseMatch
+        : compareWithMargin(Math.min(words.length, 2 * missingWordCount));
     if (match?.isExact) return match;
     if (match && match.score > (closestMatch?.score ?? 0)) closestMatch = match;
   }

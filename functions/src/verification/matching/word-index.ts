@@ -1,4 +1,5 @@
-export interface WordIndex {
+interface WordIndex {
+  hasWord: (word: string) => boolean;
   /** Returns the inverse document frequency of a normalized word. */
   getWeight: (word: string) => number;
   /** Returns the indexes of the documents that share the most words and word pairs, best first. */
@@ -12,7 +13,11 @@ interface Postings {
 }
 
 /** A document below this share of the best score is not worth aligning. */
-const MIN_RELATIVE_SCORE = 0.6;
+const MIN_RELATIVE_SCORE = 0.7;
+
+/** Lighter words have long postings and say little, so a query with enough other words skips them. */
+const FREQUENT_WORD_WEIGHT = 2;
+const MIN_SCORED_WORD_COUNT = 8;
 
 function selectHighest(scores: Float32Array, limit: number): number[] {
   const highest: { index: number; score: number }[] = [];
@@ -68,20 +73,27 @@ export function createWordIndex(documents: string[][]): WordIndex {
     });
   });
 
-  function getWeight(word: string): number {
-    const occurrenceCount = postingsByWord.get(word)?.documentIndexes.length ?? 1;
-    return Math.log(1 + documents.length / occurrenceCount);
+  function computeWeight(postings: Postings | undefined): number {
+    return Math.log(1 + documents.length / (postings?.documentIndexes.length ?? 1));
   }
 
   function findDocuments(words: string[], limit: number): number[] {
     const scores = new Float32Array(documents.length);
-    words.forEach((word, wordIndex) => {
-      const postings = postingsByWord.get(word);
-      const successor = postingsByWord.get(words[wordIndex + 1] ?? '');
-      if (postings) addScores(scores, postings, successor, getWeight(word));
+    const sequence = words.map((word) => postingsByWord.get(word));
+    const weights = sequence.map((postings) => (postings ? computeWeight(postings) : 0));
+    const rareWordCount = weights.filter((weight) => weight >= FREQUENT_WORD_WEIGHT).length;
+    const minWeight = rareWordCount >= MIN_SCORED_WORD_COUNT ? FREQUENT_WORD_WEIGHT : 0;
+    sequence.forEach((postings, wordIndex) => {
+      const weight = weights[wordIndex] ?? 0;
+      if (postings && weight >= minWeight)
+        addScores(scores, postings, sequence[wordIndex + 1], weight);
     });
     return selectHighest(scores, limit);
   }
 
-  return { getWeight, findDocuments };
+  return {
+    hasWord: (word) => postingsByWord.has(word),
+    getWeight: (word) => computeWeight(postingsByWord.get(word)),
+    findDocuments,
+  };
 }

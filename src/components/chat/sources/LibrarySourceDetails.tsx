@@ -80,6 +80,11 @@ export function LibrarySourceDetails({ source, language }: DetailsProps<LibraryS
       )}
       {previousVerse && <PreviousVerse source={previousVerse} language={language} />}
       <SourceFrame kind={source.kind} language={language} style={styles.frame}>
+        {source.kind === 'fiqh' && (
+          <AppText weight="semibold" language={source.language}>
+            {source.question}
+          </AppText>
+        )}
         <SourceContent source={source} language={language} />
       </SourceFrame>
       {nextVerse && <NeighbouringVerse verse={nextVerse} language={language} />}
@@ -94,5 +99,5 @@ export function LibrarySourceDetails({ source, language }: DetailsProps<LibraryS
 const styles = StyleSheet.create({
   provenance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   provenanceText: { flex: 1 },
-  frame: { padding: SPACING.md },
+  frame: { gap: SPACING.md, padding: SPACING.md },
 });

@@ -82,7 +82,10 @@ interface SourceNotesProps {
 
 export function SourceNotes({ source, details, language }: SourceNotesProps): ReactNode {
   const { t } = useTranslation();
-  const { footnotes, commentary, schoolReferences } = details;
+  const { footnotes, commentary } = details;
+  const schoolReferences = details.schoolReferences.filter(
+    ({ note, works }) => note !== null || works.length > 0,
+  );
   const commentaryTitle = t(source.kind === 'quran' ? 'sources.tafsir' : 'sources.explanation');
   return (
     <>

@@ -17,30 +17,36 @@ import { formatSourceTitle } from '@/i18n/source-labels';
 
 import { LibrarySourceDetails } from './LibrarySourceDetails';
 
-function useSubtitle({ source, language }: SourceSelection): string {
+function useHeadings({ source, language }: SourceSelection): { title: string; subtitle?: string } {
   const { t } = useTranslation();
   const verseContext = useSourceContext(source, language).data?.verseContext;
+  const kindLabel = t(`sources.kinds.${source.kind}`);
+  // A fiqh question is too long for a title, so the content shows it.
+  if (source.kind === 'fiqh') return { title: kindLabel };
   const surahLabels = verseContext
     ? [
         t(`sources.revelationPlaces.${verseContext.revelationPlace}`),
         t('sources.verseCount', { count: verseContext.verseCount }),
       ]
     : [];
-  return [t(`sources.kinds.${source.kind}`), ...surahLabels].join(t('common.listSeparator'));
+  return {
+    title: formatSourceTitle(source, language),
+    subtitle: [kindLabel, ...surahLabels].join(t('common.listSeparator')),
+  };
 }
 
 function SelectedSourceSheet({ selection }: { selection: SourceSelection }): ReactNode {
   const { t } = useTranslation();
   const { source, language } = selection;
   const isOpen = useSourceSheet((state) => state.isOpen);
-  const subtitle = useSubtitle(selection);
+  const { title, subtitle } = useHeadings(selection);
   const { copyAction, askAboutSource } = useSourceActions(selection);
   const askLabel = t(source.kind === 'quran' ? 'sources.askAboutVerse' : 'sources.askAbout');
   return (
     <Sheet
       isOpen={isOpen}
       onClose={closeSourceSheet}
-      title={formatSourceTitle(source, language)}
+      title={title}
       isContentTitle
       subtitle={subtitle}
       headerActions={source.kind !== 'file' && <ActionButton action={copyAction} />}
