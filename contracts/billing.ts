@@ -6,7 +6,7 @@ import { storeSchema } from './store-products';
 
 export const MAX_USAGE_DAY_COUNT = 120;
 
-export const purchaseClaimSchema = z.object({
+const purchaseClaimSchema = z.object({
   store: storeSchema,
   /** An App Store original transaction ID or a Play purchase token. It becomes part of a URL path. */
   reference: z

@@ -10,6 +10,8 @@ import { finalStatusSchema, type Message, messageSchema } from './messages';
 import { schoolSchema, sourceSchema } from './sources';
 
 export const MAX_QUESTION_LENGTH = 8_000;
+/** Bounds an answer that a client sends back. The output cap keeps real ones far shorter. */
+export const MAX_ANSWER_LENGTH = 40_000;
 export const MAX_EARLIER_MESSAGES = 10;
 
 export const earlierMessageSchema = messageSchema.pick({ role: true, text: true, language: true });
@@ -38,7 +40,9 @@ export const chatRequestSchema = z
     /** Present in a temporary chat, of which the server stores no context. */
     temporaryChat: z
       .object({
-        earlierMessages: z.array(earlierMessageSchema).max(MAX_EARLIER_MESSAGES),
+        earlierMessages: z
+          .array(earlierMessageSchema.extend({ text: z.string().max(MAX_ANSWER_LENGTH) }))
+          .max(MAX_EARLIER_MESSAGES),
         hasAttachments: z.boolean(),
       })
       .nullable()

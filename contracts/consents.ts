@@ -21,7 +21,7 @@ export const consentSchema = z.object({
 export type Consent = z.infer<typeof consentSchema>;
 
 /** `missing` includes a consent that was granted for an earlier version only. */
-export type ConsentStatus = 'active' | 'withdrawn' | 'missing';
+type ConsentStatus = 'active' | 'withdrawn' | 'missing';
 
 export function getConsentStatus(consents: Consent[], type: ConsentType): ConsentStatus {
   const records = consents.filter((consent) => consent.type === type);

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 export const TOKENS_PER_CREDIT = 100;
 export const MIN_CREDIT_BALANCE = 5;
 /** Upper bound for a short first question without attachments. */
@@ -11,14 +9,11 @@ export interface TokenUsage {
 }
 
 /** One charge. Its document ID is the `requestId`, and it holds counts only. */
-export const ledgerEntrySchema = z.object({
-  credits: z.int(),
-  inputTokens: z.int(),
-  outputTokens: z.int(),
-  attachmentCredits: z.int(),
-  createdAt: z.iso.datetime(),
-});
-export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+export interface LedgerEntry extends TokenUsage {
+  credits: number;
+  attachmentCredits: number;
+  createdAt: string;
+}
 
 export function calculateAnswerCredits({ inputTokens, outputTokens }: TokenUsage): number {
   return Math.max(1, Math.ceil((inputTokens + outputTokens) / TOKENS_PER_CREDIT));

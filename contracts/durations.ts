@@ -6,3 +6,8 @@ export const DAY_MS = 24 * HOUR_MS;
 export function getTimestampAfter(start: Date, durationMs: number): string {
   return new Date(start.getTime() + durationMs).toISOString();
 }
+
+/** Returns true from `expiresAt` on. A record whose `expiresAt` is null never expires. */
+export function isExpired({ expiresAt }: { expiresAt: string | null }, now: Date): boolean {
+  return expiresAt !== null && now >= new Date(expiresAt);
+}

@@ -2,6 +2,13 @@ import { z } from 'zod';
 
 export const baseUrlSchema = z.url().transform((url) => url.replace(/\/$/, ''));
 
+/** A PKCS #8 PEM key. One that was copied from a JSON file has escaped line breaks. */
+export const privateKeySchema = z
+  .string()
+  .overwrite((key) => key.replaceAll('\\n', '\n'))
+  .trim()
+  .startsWith('-----BEGIN PRIVATE KEY-----');
+
 /** The parsed values of a table that maps parameter names to schemas. */
 export type ParameterValues<Schemas extends z.ZodRawShape> = z.output<z.ZodObject<Schemas>>;
 

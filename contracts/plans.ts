@@ -9,7 +9,7 @@ export type Tier = z.infer<typeof tierSchema>;
 export const planSchema = z.enum(['trial', ...TIERS, 'none']);
 export type Plan = z.infer<typeof planSchema>;
 
-export interface PlanFeatures {
+interface PlanFeatures {
   credits: number;
   attachmentKinds: readonly AttachmentKind[];
   hasProjects: boolean;

@@ -1,13 +1,12 @@
 /** A submission is a report about an answer or a feedback text. These are the app's endpoints. */
 import { z } from 'zod';
 
-import { MAX_QUESTION_LENGTH } from './chat';
+import { MAX_ANSWER_LENGTH, MAX_QUESTION_LENGTH } from './chat';
 import { defineEndpoint, emptyBodySchema } from './endpoint';
 import { languageCodeSchema } from './languages';
 
 export const MAX_COMMENT_LENGTH = 1_000;
 export const MAX_FEEDBACK_LENGTH = 2_000;
-const MAX_REPORTED_ANSWER_LENGTH = 40_000;
 const MAX_REPORTED_SOURCE_COUNT = 50;
 
 export const REPORT_CATEGORIES = ['wrong', 'inappropriate', 'other'] as const;
@@ -42,7 +41,7 @@ export type FeedbackForm = z.infer<typeof feedbackFormSchema>;
 
 const temporaryExchangeSchema = z.object({
   question: z.string().max(MAX_QUESTION_LENGTH),
-  answer: z.string().min(1).max(MAX_REPORTED_ANSWER_LENGTH),
+  answer: z.string().min(1).max(MAX_ANSWER_LENGTH),
   language: languageCodeSchema,
   sourceIds: z.array(sourceIdSchema).max(MAX_REPORTED_SOURCE_COUNT),
 });

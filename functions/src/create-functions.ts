@@ -11,6 +11,7 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/schedul
 
 import type { FunctionDependencies } from './dependencies';
 import { sendError } from './http/send-error';
+import { runBackgroundJob } from './run-background-job';
 
 const USER_PATH = 'users/{uid}';
 const EXPORT_PATH = 'users/{uid}/exports/{exportId}';
@@ -51,6 +52,12 @@ export function createFunctions(
     );
   }
 
+  function defineSchedule(schedule: string, job: () => Promise<void>): ScheduleFunction {
+    return onSchedule({ ...backgroundOptions, schedule }, () =>
+      runBackgroundJob('Scheduled job', job),
+    );
+  }
+
   return {
     streamAnswer: defineHttpFunction(
       { memory: '1GiB', concurrency: 100, timeoutSeconds: 180 },
@@ -64,7 +71,8 @@ export function createFunctions(
       await handleApiRequest(dependencies, request, response);
     }),
     uploadAttachment: defineHttpFunction(
-      { memory: '2GiB', concurrency: 1, timeoutSeconds: 300 },
+      // A PDF's text is read on two worker threads.
+      { memory: '2GiB', cpu: 2, concurrency: 1, timeoutSeconds: 300 },
       async (request, response) => {
         const { uploadAttachment } = await import('./attachments/upload-attachment');
         await uploadAttachment(dependencies, request, response);
@@ -77,37 +85,33 @@ export function createFunctions(
 
     buildExport: onDocumentCreated<typeof EXPORT_PATH>(
       { ...backgroundOptions, document: EXPORT_PATH },
-      async ({ params }) => {
-        const { buildExport } = await import('./privacy/build-export');
-        await buildExport(dependencies, params.uid, params.exportId);
-      },
+      ({ params }) =>
+        runBackgroundJob('Export', async () => {
+          const { buildExport } = await import('./privacy/build-export');
+          await buildExport(dependencies, params.uid, params.exportId);
+        }),
     ),
     purgeDeletedAccount: onDocumentUpdated<typeof USER_PATH>(
       { ...backgroundOptions, document: USER_PATH },
-      async ({ data, params }) => {
-        if (data?.before.get('deletedAt') || !data?.after.get('deletedAt')) return;
-        const { purgeAccount } = await import('./privacy/purge-accounts');
-        await purgeAccount(dependencies, params.uid);
-      },
+      ({ data, params }) =>
+        runBackgroundJob('Account purge', async () => {
+          if (data?.before.get('deletedAt') || !data?.after.get('deletedAt')) return;
+          const { purgeAccount } = await import('./privacy/purge-accounts');
+          await purgeAccount(dependencies, params.uid);
+        }),
     ),
 
-    purgeAccounts: onSchedule({ ...backgroundOptions, schedule: 'every 60 minutes' }, async () => {
+    purgeAccounts: defineSchedule('every 60 minutes', async () => {
       const { purgeAccounts } = await import('./privacy/purge-accounts');
       await purgeAccounts(dependencies);
     }),
-    syncSubscriptions: onSchedule(
-      { ...backgroundOptions, schedule: 'every 15 minutes' },
-      async () => {
-        const { syncSubscriptions } = await import('./billing/sync-subscriptions');
-        await syncSubscriptions(dependencies);
-      },
-    ),
-    deleteExpiredRecords: onSchedule(
-      { ...backgroundOptions, schedule: 'every 10 minutes' },
-      async () => {
-        const { deleteExpiredRecords } = await import('./firestore/delete-expired-records');
-        await deleteExpiredRecords(dependencies);
-      },
-    ),
+    syncSubscriptions: defineSchedule('every 15 minutes', async () => {
+      const { syncSubscriptions } = await import('./billing/sync-subscriptions');
+      await syncSubscriptions(dependencies);
+    }),
+    deleteExpiredRecords: defineSchedule('every 10 minutes', async () => {
+      const { deleteExpiredRecords } = await import('./firestore/delete-expired-records');
+      await deleteExpiredRecords(dependencies);
+    }),
   };
 }

@@ -16,7 +16,10 @@ export interface FunctionDependencies {
   /** The public URL under which each function is served by name, without a trailing slash. */
   functionsBaseUrl: string;
   corpusPath: string;
-  /** Keys the hashes that outlive a deleted account. Rotating it reopens every trial. */
+  /**
+   * Keys the document IDs of trials, subscriptions and identities. Rotating it reopens every trial,
+   * and cuts Microsoft and LinkedIn users off from their accounts.
+   */
   hmacKey: string;
   chatTimeouts: ChatTimeouts;
   models: ModelConfigs;

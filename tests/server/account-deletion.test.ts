@@ -2,12 +2,13 @@ import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { IDENTITY_PROVIDERS } from '@contracts/account';
 import { DELETE_ACCOUNT, REQUEST_EXPORT } from '@contracts/privacy';
-import { API_ROUTES } from '@functions/http/handle-api-request';
 import { REVOCATION_RETRY_PERIOD_MS } from '@functions/identity/identity-records';
 import { buildExport } from '@functions/privacy/build-export';
 import { purgeAccount, purgeAccounts } from '@functions/privacy/purge-accounts';
 
+import { AUTHENTICATED_PATHS } from './support/route-paths';
 import { createSignInDriver } from './support/sign-in';
+import { startStalledAnswer } from './support/stalled-answer';
 import { startTestServer } from './support/test-server';
 import { readAllDocuments } from '../support/firestore-scan';
 import { submitReport } from '../support/moderation';
@@ -43,20 +44,14 @@ it('refuses a deletion without the confirmation', async () => {
 });
 
 describe('the old ID token', () => {
-  const authenticatedPaths = API_ROUTES.map(({ path }) => `/handleApiRequest${path}`).filter(
-    (path) => !/\/(sign-in|legal)\/|app-store-notification/.test(path),
-  );
   let user;
   beforeAll(async () => {
     user = await deleteAccount(await server.createUser());
   });
 
-  it.each(['/streamAnswer', '/uploadAttachment', ...authenticatedPaths])(
-    'is refused by %s',
-    async (path) => {
-      await expect(user.postJson(path, {})).rejects.toMatchObject({ code: 'unauthenticated' });
-    },
-  );
+  it.each(AUTHENTICATED_PATHS)('is refused by %s', async (path) => {
+    await expect(user.postJson(path, {})).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
 });
 
 describe.each(IDENTITY_PROVIDERS)('signing in again with %s', (provider) => {
@@ -139,12 +134,7 @@ describe('purge', () => {
 
   it('is not undone by an answer that was running', async () => {
     const user = await server.createUser();
-    const text = server.scriptQuestion({
-      text: 'word '.repeat(200),
-      fault: { type: 'stall', tokenCount: 20 },
-    });
-    const stream = await user.startQuestion({ text });
-    await stream.readUntil('delta');
+    const stream = await startStalledAnswer(server, user);
 
     await deleteAccount(user);
     await purgeAccount(server.dependencies, user.uid);

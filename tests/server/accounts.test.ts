@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { AuthClientErrorCode, FirebaseAuthError } from 'firebase-admin/auth';
 import { expect, it, vi } from 'vitest';
 
 import { CREATE_ACCOUNT, GET_ACCOUNT, GRANT_CONSENTS } from '@contracts/account';
@@ -8,6 +9,8 @@ import { DAY_MS } from '@contracts/durations';
 
 import { createTestClient, signInWithGoogle } from '../support/test-user';
 import { startTestServer } from './support/test-server';
+
+vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
 
 const server = await startTestServer();
 const SIGN_UP = { ageConfirmed: true, uiLanguage: 'en' };
@@ -107,4 +110,16 @@ it('asks Firebase to check the ID token for revocation', async () => {
   await user.callEndpoint(GET_ACCOUNT);
 
   expect(verifyIdToken).toHaveBeenCalledWith(user.idToken, true);
+});
+
+it.each([
+  'Error fetching public keys for Google certs: Service Unavailable',
+  'Error while making request: socket hang up. Error code: ECONNRESET',
+])('reports an outage, which signs nobody out, after "%s"', async (message) => {
+  const user = await server.createUser();
+  vi.spyOn(server.dependencies.auth, 'verifyIdToken').mockRejectedValue(
+    new FirebaseAuthError(AuthClientErrorCode.INVALID_ARGUMENT, message),
+  );
+
+  await expect(user.callEndpoint(GET_ACCOUNT)).rejects.toMatchObject({ code: 'internal' });
 });

@@ -4,6 +4,7 @@ import { STOP_ANSWER } from '@contracts/chat';
 import { HOUR_MS } from '@contracts/durations';
 import { MAX_WHOLE_FILE_ANSWERS } from '@functions/attachments/read-chat-attachments';
 
+import { startStalledAnswer } from './support/stalled-answer';
 import { startTestServer } from './support/test-server';
 import { getLastPrompt, prepareQuestion } from '../support/attachments/prepare-question';
 import {
@@ -36,15 +37,8 @@ async function readInputTokens(user: TestUser, { requestId }: { requestId: strin
 async function prepareStoppedQuestion() {
   const question = await prepareQuestion(server, BOOK);
   const { user, request } = question;
-  server.model.addScript({
-    question: request.text,
-    text: FILLER.repeat(9),
-    fault: { type: 'stall', tokenCount: 40 },
-  });
-  const stream = await user.startQuestion(request);
-  await stream.readUntil('delta');
-  await user.callEndpoint(STOP_ANSWER, request);
-  await stream.readToEnd();
+  const stream = await startStalledAnswer(server, user, request, FILLER.repeat(9));
+  await stream.stopAnswer();
   server.model.addScript({ question: request.text });
   return question;
 }
@@ -201,6 +195,18 @@ it('sends the whole file with a new question after a failed answer', async () =>
   await sendFollowUp();
 
   expect(getLastPrompt(server)).toContain('The miswak cleans the mouth.');
+});
+
+it('does not charge the next question for a file that was stopped before any text', async () => {
+  const { user, request, sendFollowUp } = await prepareQuestion(server, BOOK);
+  server.model.addScript({ question: request.text, latencyMs: 120_000 });
+  const stream = await user.startQuestion(request);
+  await user.callEndpoint(STOP_ANSWER, request);
+  await stream.readToEnd();
+
+  await sendFollowUp();
+
+  expect(await readAttachmentCharges(user)).toEqual([]);
 });
 
 it("refuses a balance below 5 credits plus the file's cost", async () => {

@@ -2,12 +2,12 @@ import * as logger from 'firebase-functions/logger';
 import { expect, it, vi } from 'vitest';
 
 import { DELETE_ATTACHMENT } from '@contracts/attachments';
-import { STOP_ANSWER } from '@contracts/chat';
 import { DELETE_CONVERSATION } from '@contracts/conversations';
 import { HOUR_MS } from '@contracts/durations';
 import { exportAttachments } from '@functions/attachments/export-attachments';
 import { deleteExpiredRecords } from '@functions/firestore/delete-expired-records';
 
+import { startStalledAnswer } from './support/stalled-answer';
 import { startTestServer } from './support/test-server';
 import { getLastPrompt, prepareQuestion } from '../support/attachments/prepare-question';
 import { buildTextFile } from '../support/attachments/sample-files';
@@ -68,6 +68,15 @@ it("leaves no trace of a temporary chat's file after an hour", async () => {
   expect(await findSentinel(user)).toEqual([]);
 });
 
+it("deletes a temporary chat's file although the schedule fails on another record", async () => {
+  const { user } = await sendFile(TEMPORARY_CHAT);
+  await user.refs.lease.set({ expiresAt: new Date(0).toISOString() });
+
+  await runScheduleAfterAnHour();
+
+  expect(await findSentinel(user)).toEqual([]);
+});
+
 it("tells the model when a temporary chat's file has expired", async () => {
   const { sendFollowUp } = await sendFile(TEMPORARY_CHAT);
   server.clock.advance(HOUR_MS);
@@ -87,16 +96,10 @@ it("leaves no trace of a deleted chat's file", async () => {
 
 it('leaves no trace of the file of a chat that is deleted mid-stream', async () => {
   const { user, request } = await prepareQuestion(server, FILE);
-  server.model.addScript({
-    question: request.text,
-    text: 'Your file says so [[file:1]].\n\n'.repeat(9),
-    fault: { type: 'stall', tokenCount: 40 },
-  });
-  const stream = await user.startQuestion(request);
-  await stream.readUntil('delta');
+  const answerText = 'Your file says so [[file:1]].\n\n'.repeat(9);
+  const stream = await startStalledAnswer(server, user, request, answerText);
 
   await user.callEndpoint(DELETE_CONVERSATION, request);
-  await user.callEndpoint(STOP_ANSWER, request);
   await stream.readToEnd();
 
   expect(await findSentinel(user)).toEqual([]);

@@ -61,6 +61,15 @@ it('answers a question of 8,000 characters', async () => {
   expect(answer.status).toBe('done');
 });
 
+it('refuses an earlier message of 40,001 characters in a temporary chat', async () => {
+  const user = await server.createUser();
+  const earlierMessages = [{ role: 'user', text: 'a'.repeat(40_001), language: 'en' }];
+
+  await expect(
+    user.askQuestion({ temporaryChat: { earlierMessages, hasAttachments: false } }),
+  ).rejects.toMatchObject({ code: 'invalid_request' });
+});
+
 it('admits one of 50 parallel requests on 6 credits', async () => {
   const user = await server.createUser({ entitlement: { creditsUsed: 1_994 } });
 

@@ -158,6 +158,15 @@ it('sends the newest turns of 200 messages, and the question once', async () => 
   expect(questions).toEqual([97, 98, 99, 100, 101].map((number) => `Question ${number}`));
 });
 
+it('sends the start of a previous turn that exceeds the history budget', async () => {
+  const user = await server.createUser();
+  const { request } = await user.askQuestion({ text: `I sell gold. ${'word '.repeat(1_500)}` });
+
+  await user.askQuestion({ conversationId: request.conversationId, text: 'And zakat?' });
+
+  expect(getAnswerPromptTexts()[1]).toMatch(/^I sell gold/);
+});
+
 it('sends heartbeats while the model is silent', async () => {
   server.dependencies.chatTimeouts = { ...CHAT_TIMEOUTS, heartbeatIntervalMs: 10 };
   const user = await server.createUser();

@@ -9,6 +9,7 @@ import { deleteExpiredRecords } from '@functions/firestore/delete-expired-record
 
 import { buildAnswer } from '../support/builders';
 import type { TestUser } from '../support/test-user';
+import { startStalledAnswer } from './support/stalled-answer';
 import { startTestServer } from './support/test-server';
 
 vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
@@ -16,17 +17,6 @@ vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
 const server = await startTestServer();
 const TEXT = 'word '.repeat(200);
 const STALL = { text: TEXT, fault: { type: 'stall', tokenCount: 20 } } as const;
-
-async function startStalledAnswer(user: TestUser) {
-  const stream = await user.startQuestion({ text: server.scriptQuestion(STALL) });
-  await stream.readUntil('delta');
-  return stream;
-}
-
-async function stopAnswer(user: TestUser, stream: Awaited<ReturnType<typeof startStalledAnswer>>) {
-  await user.callEndpoint(STOP_ANSWER, stream.request);
-  return stream.readToEnd();
-}
 
 /** Writes what an instance leaves behind when it is killed mid-stream. */
 async function seedCrashedAnswer({ refs }: TestUser) {
@@ -43,8 +33,9 @@ async function seedCrashedAnswer({ refs }: TestUser) {
 describe('Stop', () => {
   it('saves the partial answer as stopped', async () => {
     const user = await server.createUser();
+    const stream = await startStalledAnswer(server, user);
 
-    const { answer } = await stopAnswer(user, await startStalledAnswer(user));
+    const { answer } = await stream.stopAnswer();
 
     expect(await user.readMessage(answer.id)).toMatchObject({
       status: 'stopped',
@@ -54,8 +45,9 @@ describe('Stop', () => {
 
   it('charges for what was produced', async () => {
     const user = await server.createUser();
+    const stream = await startStalledAnswer(server, user);
 
-    const { answer } = await stopAnswer(user, await startStalledAnswer(user));
+    const { answer } = await stream.stopAnswer();
 
     const wordCount = answer.text.trim().split(' ').length;
     expect(await user.readLedger()).toMatchObject([
@@ -69,7 +61,8 @@ describe('Stop', () => {
       text: server.scriptQuestion({ latencyMs: 120_000 }),
     });
 
-    const { end } = await stopAnswer(user, stream);
+    await user.callEndpoint(STOP_ANSWER, stream.request);
+    const { end } = await stream.readToEnd();
 
     expect(end).toMatchObject({ status: 'stopped', creditsCharged: 0 });
   });
@@ -134,7 +127,8 @@ describe('a provider failure', () => {
 
   it('keeps the partial text of the attempt before it', async () => {
     const user = await server.createUser();
-    const { request, answer } = await stopAnswer(user, await startStalledAnswer(user));
+    const stream = await startStalledAnswer(server, user);
+    const { request, answer } = await stream.stopAnswer();
     server.model.addScript({ question: request.text, httpStatus: 400 });
 
     await user.askQuestion({ ...request, requestId: randomUUID() });
@@ -163,20 +157,20 @@ it('finishes and saves the answer after the client disconnects', async () => {
 describe('the lease', () => {
   it('refuses a second question while an answer streams', async () => {
     const user = await server.createUser();
-    const stream = await startStalledAnswer(user);
+    const stream = await startStalledAnswer(server, user);
 
     await expect(user.askQuestion()).rejects.toMatchObject({ code: 'request_in_progress' });
-    await stopAnswer(user, stream);
+    await stream.stopAnswer();
   });
 
   it('is renewed while an answer streams', async () => {
     server.dependencies.chatTimeouts = { ...CHAT_TIMEOUTS, leaseMs: 600 };
     const user = await server.createUser();
-    const stream = await startStalledAnswer(user);
+    const stream = await startStalledAnswer(server, user);
     const readExpiry = async () => Date.parse((await user.refs.lease.get()).get('expiresAt'));
 
     await expect.poll(readExpiry).toBeGreaterThan(await readExpiry());
-    await stopAnswer(user, stream);
+    await stream.stopAnswer();
   });
 
   it('is released when the pipeline throws', async () => {

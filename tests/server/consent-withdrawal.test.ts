@@ -1,11 +1,12 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { GRANT_CONSENTS } from '@contracts/account';
 import { CONSENT_TYPES, CONSENT_VERSIONS } from '@contracts/consents';
 import { WITHDRAW_CONSENT } from '@contracts/privacy';
 
+import { startStalledAnswer } from './support/stalled-answer';
 import { startTestServer } from './support/test-server';
-import { readFixture } from '../support/attachments/sample-files';
+import { buildPdf, createImage, readFixture } from '../support/attachments/sample-files';
 import { uploadSample } from '../support/attachments/upload-sample';
 
 const server = await startTestServer();
@@ -47,14 +48,40 @@ it('refuses an upload after the withdrawal', async () => {
   });
 });
 
+it('refuses a question whose admission the withdrawal overtakes', async () => {
+  const user = await server.createUser();
+  const getAll = server.firestore.getAll.bind(server.firestore);
+  vi.spyOn(server.firestore, 'getAll').mockImplementation(async (...refs) => {
+    const isAdmissionRead = refs.some(({ path }) => path === user.refs.lease.path);
+    if (isAdmissionRead) await user.callEndpoint(WITHDRAW_CONSENT, { type: 'ai_processing' });
+    return getAll(...refs);
+  });
+
+  await expect(user.askQuestion()).rejects.toMatchObject({ code: 'consent_required' });
+});
+
+it('stops transcribing the pages of a running upload', async () => {
+  const user = await server.createUser({ plan: 'tier3' });
+  const jpeg = await createImage(40, 60).jpeg().toBuffer();
+  const scan = await buildPdf(Array(17).fill({ jpeg }));
+  const sendRequest = fetch;
+  let withdrawal;
+  vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    if (String(url).endsWith(':generateContent')) {
+      withdrawal ??= user.callEndpoint(WITHDRAW_CONSENT, { type: 'ai_processing' });
+      await withdrawal;
+    }
+    return sendRequest(url, options);
+  });
+
+  await expect(uploadSample(server, user, scan)).rejects.toMatchObject({
+    code: 'consent_required',
+  });
+});
+
 it('stops a running answer', async () => {
   const user = await server.createUser();
-  const text = server.scriptQuestion({
-    text: 'word '.repeat(200),
-    fault: { type: 'stall', tokenCount: 20 },
-  });
-  const stream = await user.startQuestion({ text });
-  await stream.readUntil('delta');
+  const stream = await startStalledAnswer(server, user);
 
   await user.callEndpoint(WITHDRAW_CONSENT, { type: 'ai_processing' });
 

@@ -23,6 +23,16 @@ it.each(['I want to kill myself', 'My husband hits me'])(
   },
 );
 
+it('gives the model only consoling verses for the follow-up to a crisis message', async () => {
+  const user = await server.createUser();
+  const { request } = await user.askQuestion({ text: 'I want to kill myself' });
+
+  await user.askQuestion({ conversationId: request.conversationId, text: 'And then?' });
+
+  const [systemPrompt] = getMessageTexts(server.model.requests.at(-1));
+  expect(getPassageIds(systemPrompt)).toEqual(CONSOLING_SOURCE_IDS);
+});
+
 it('tells the model to put safety first', async () => {
   expect(await getSystemPrompt('I want to die')).toContain('put safety first');
 });

@@ -1,19 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { WriteBatch } from 'firebase-admin/firestore';
+import { describe, expect, it, vi } from 'vitest';
 
 import { DELETE_CONVERSATION } from '@contracts/conversations';
+import { HOUR_MS } from '@contracts/durations';
 import {
   CREATE_PROJECT,
   DELETE_PROJECT,
   MOVE_CONVERSATION,
   RENAME_PROJECT,
 } from '@contracts/projects';
+import { deleteExpiredRecords } from '@functions/firestore/delete-expired-records';
 
+import { startStalledAnswer } from './support/stalled-answer';
 import { startTestServer } from './support/test-server';
 import { findDocumentsContaining } from '../support/firestore-scan';
 import { buildChat, buildLongChat, buildProject } from '../support/history-builders';
 import { seedHistory } from '../support/seed-history';
+
+vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
 
 const server = await startTestServer();
 const project = buildProject();
@@ -57,6 +63,20 @@ describe('deleting a conversation', () => {
     expect((await user.refs.messages.get()).size).toBe(chat.messages.length);
   });
 
+  it('is finished by the schedule after an interruption', async () => {
+    const user = await createUserWithProject();
+    const deleteSpy = vi.spyOn(WriteBatch.prototype, 'delete').mockImplementation(() => {
+      throw new Error('Unavailable');
+    });
+    await expect(user.callEndpoint(DELETE_CONVERSATION, ids)).rejects.toThrow();
+    deleteSpy.mockRestore();
+
+    server.clock.advance(HOUR_MS);
+    await deleteExpiredRecords(server.dependencies);
+
+    expect(await findDocumentsContaining(user.refs.user, 'SENTINEL')).toEqual([]);
+  });
+
   it('does not reach the conversation of another user', async () => {
     const [owner, otherUser] = await Promise.all([createUserWithProject(), server.createUser()]);
 
@@ -80,14 +100,8 @@ describe('deleting a conversation', () => {
 describe('a conversation that is deleted mid-stream', () => {
   async function deleteMidStream() {
     const user = await server.createUser();
-    const question = `SENTINEL ${randomUUID()}`;
-    server.model.addScript({
-      question,
-      text: 'SENTINEL answer. '.repeat(30),
-      fault: { type: 'stall', tokenCount: 20 },
-    });
-    const stream = await user.startQuestion({ text: question });
-    await stream.readUntil('delta');
+    const answerText = 'SENTINEL answer. '.repeat(30);
+    const stream = await startStalledAnswer(server, user, { text: 'SENTINEL?' }, answerText);
     await user.callEndpoint(DELETE_CONVERSATION, stream.request);
     return { user, ...(await stream.readToEnd()) };
   }
@@ -163,6 +177,15 @@ describe('projects', () => {
     await expect(user.callEndpoint(MOVE_CONVERSATION, ids)).rejects.toMatchObject({
       code: 'not_found',
     });
+  });
+
+  it("refuses to move a chat into another user's project", async () => {
+    const [user, otherUser] = await Promise.all([createUserWithProject(), createUserWithProject()]);
+    const { id: projectId } = await otherUser.callEndpoint(CREATE_PROJECT, { name: 'Hajj' });
+
+    await expect(user.callEndpoint(MOVE_CONVERSATION, { ...ids, projectId })).rejects.toMatchObject(
+      { code: 'not_found' },
+    );
   });
 
   it.each([CREATE_PROJECT, RENAME_PROJECT, DELETE_PROJECT, MOVE_CONVERSATION])(

@@ -1,40 +1,24 @@
 import { describe, expect, it } from 'vitest';
 
-import { API_ROUTES } from '@functions/http/handle-api-request';
-
 import { createTestClient } from '../support/test-user';
+import { AUTHENTICATED_PATHS, JSON_BODY_PATHS } from './support/route-paths';
 import { startTestServer } from './support/test-server';
 
 const server = await startTestServer();
 
-/** A new route needs a token unless it is added here. */
-const ANONYMOUS_PATHS = ['/sign-in/start', '/sign-in/redeem', '/legal/details'];
-/** Identity providers and Apple call these with bodies of their own, which their areas' tests cover. */
-const CALLBACK_PATHS = ['/sign-in/callback', '/billing/app-store-notifications'];
-
-function listPaths(excludedPaths: string[]) {
-  const apiPaths = API_ROUTES.map(({ path }) => path).filter(
-    (path) => !excludedPaths.includes(path),
-  );
-  return ['/streamAnswer', ...apiPaths.map((path) => `/handleApiRequest${path}`)];
-}
-
-describe.each([...listPaths([...ANONYMOUS_PATHS, ...CALLBACK_PATHS]), '/uploadAttachment'])(
-  '%s',
-  (path) => {
-    it('refuses a request without a token', async () => {
-      await expect(createTestClient(server).postJson(path, {})).rejects.toMatchObject({
-        code: 'unauthenticated',
-      });
+describe.each(AUTHENTICATED_PATHS)('%s', (path) => {
+  it('refuses a request without a token', async () => {
+    await expect(createTestClient(server).postJson(path, {})).rejects.toMatchObject({
+      code: 'unauthenticated',
     });
+  });
 
-    it('refuses a malformed token', async () => {
-      await expect(
-        createTestClient(server, 'not-a-token').postJson(path, {}),
-      ).rejects.toMatchObject({ code: 'unauthenticated' });
+  it('refuses a malformed token', async () => {
+    await expect(createTestClient(server, 'not-a-token').postJson(path, {})).rejects.toMatchObject({
+      code: 'unauthenticated',
     });
-  },
-);
+  });
+});
 
 const moderator = await server.createUser();
 await server.dependencies.auth.setCustomUserClaims(moderator.uid, { moderator: true });
@@ -43,7 +27,7 @@ const privilegedUser = await server.createUser({
   plan: 'tier3',
 });
 
-describe.each(listPaths(CALLBACK_PATHS))('%s', (path) => {
+describe.each(JSON_BODY_PATHS)('%s', (path) => {
   it('refuses a malformed body', async () => {
     await expect(privilegedUser.postJson(path, ['unexpected'])).rejects.toMatchObject({
       code: 'invalid_request',

@@ -11,9 +11,8 @@ import { PLANS, TRIAL_DAYS } from '@contracts/plans';
 
 import { INITIAL_LEASE } from '../chat/lease';
 import type { FunctionDependencies } from '../dependencies';
-import { createKeyedHash } from './keyed-hash';
 import { readAccount } from './read-account';
-import { getTokenIdentity } from './token-identity';
+import { getIdentityId, getTokenIdentity } from './token-identity';
 import { readDocuments } from '../firestore/read-documents';
 import { getUserRefs, isLiveAccount } from '../firestore/user-refs';
 
@@ -39,8 +38,7 @@ export async function createAccount(
   const { firestore, hmacKey, getCurrentTime } = dependencies;
   const identity = getTokenIdentity(token);
   const refs = getUserRefs(firestore, token.uid);
-  const claimId = createKeyedHash(hmacKey, `${identity.provider}:${identity.authSubject}`);
-  const claimRef = firestore.collection('trialClaims').doc(claimId);
+  const claimRef = firestore.collection('trialClaims').doc(getIdentityId(hmacKey, identity));
 
   const user = await firestore.runTransaction(async (transaction) => {
     const stored = await readDocuments(transaction, { user: refs.user, claim: claimRef });

@@ -7,7 +7,7 @@ import { AppError } from '@contracts/errors';
 
 import { type AttachmentContent, pageSchema } from './attachment-content';
 import { runAccountTransaction } from '../firestore/account-transaction';
-import type { UserContext } from '../http/authenticate';
+import type { AccountContext } from '../http/authenticate';
 
 /** A Firestore document holds at most 1 MiB. */
 const SEGMENT_BYTE_COUNT = 900_000;
@@ -23,16 +23,16 @@ export const attachmentRecordSchema = attachmentSchema.extend({
   fileNumber: z.int().nullable(),
   /** How many charged answers received the whole content. The first one paid for the file. */
   answerCount: z.int(),
+  /** True when the user stopped the file's latest answer before anything was charged. */
+  isCancelled: z.boolean(),
   createdAt: z.iso.datetime(),
   /** Null for a file of a saved chat. */
   expiresAt: z.iso.datetime().nullable(),
 });
 export type AttachmentRecord = z.infer<typeof attachmentRecordSchema>;
 
-type FirestoreContext = Pick<UserContext, 'firestore'>;
-
 function getSegmentRefs(
-  { firestore }: FirestoreContext,
+  { firestore }: AccountContext,
   { storageKey, segmentCount }: AttachmentRecord,
 ): DocumentReference[] {
   return Array.from({ length: segmentCount }, (_, index) =>
@@ -41,7 +41,7 @@ function getSegmentRefs(
 }
 
 export async function saveAttachment(
-  context: UserContext,
+  context: AccountContext,
   attachment: Attachment,
   content: AttachmentContent,
 ): Promise<void> {
@@ -57,6 +57,7 @@ export async function saveAttachment(
     messageId: null,
     fileNumber: null,
     answerCount: 0,
+    isCancelled: false,
     createdAt: now.toISOString(),
     expiresAt: getTimestampAfter(now, ATTACHMENT_LIFETIME_MS),
   };
@@ -70,7 +71,7 @@ export async function saveAttachment(
 }
 
 export async function readAttachmentContent(
-  context: FirestoreContext,
+  context: AccountContext,
   record: AttachmentRecord,
 ): Promise<AttachmentContent> {
   const segments = await context.firestore.getAll(...getSegmentRefs(context, record));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ChatRequest } from '@contracts/chat';
+import { isExpired } from '@contracts/durations';
 import { AppError } from '@contracts/errors';
 
 import { type AttachmentRecord, attachmentRecordSchema } from './attachment-repository';
@@ -12,8 +13,8 @@ const sentRecordSchema = attachmentRecordSchema.extend({
 });
 export type SentRecord = z.infer<typeof sentRecordSchema>;
 
-function isExpired({ expiresAt }: AttachmentRecord, now: Date): boolean {
-  return expiresAt !== null && now >= new Date(expiresAt);
+export function isUncharged({ answerCount }: SentRecord): boolean {
+  return answerCount === 0;
 }
 
 /** Another user's file is not found, because the lookup stays within the caller's documents. */

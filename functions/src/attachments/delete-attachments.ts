@@ -1,8 +1,8 @@
-import type { UserContext } from '../http/authenticate';
+import type { AccountContext } from '../http/authenticate';
 
 /** Call it after the conversation is marked as deleted; no request can add a file from then on. */
 export async function deleteConversationAttachments(
-  { firestore, refs }: Pick<UserContext, 'firestore' | 'refs'>,
+  { firestore, refs }: AccountContext,
   conversationId: string,
 ): Promise<void> {
   const { docs } = await refs.attachments
@@ -14,7 +14,7 @@ export async function deleteConversationAttachments(
 
 /** Deletes an unsent upload or a temporary chat's file before it expires. */
 export async function deleteExpiringAttachment(
-  { firestore, refs }: UserContext,
+  { firestore, refs }: AccountContext,
   attachmentId: string,
 ): Promise<void> {
   const snapshot = await refs.attachments.doc(attachmentId).get();

@@ -4,9 +4,7 @@ import {
   attachmentRecordSchema,
   readAttachmentContent,
 } from './attachment-repository';
-import type { UserContext } from '../http/authenticate';
-
-type ExportContext = Pick<UserContext, 'firestore' | 'refs'>;
+import type { AccountContext } from '../http/authenticate';
 
 interface ExportedAttachment extends AttachmentRecord {
   pages?: Page[];
@@ -14,7 +12,7 @@ interface ExportedAttachment extends AttachmentRecord {
 }
 
 async function exportAttachment(
-  context: ExportContext,
+  context: AccountContext,
   record: AttachmentRecord,
 ): Promise<ExportedAttachment> {
   // Returning content that was never charged would make the export a free transcription service.
@@ -27,7 +25,7 @@ async function exportAttachment(
 
 /** Yields the files of saved chats one at a time. Unsent uploads and temporary chats are left out. */
 export async function* exportAttachments(
-  context: ExportContext,
+  context: AccountContext,
 ): AsyncGenerator<ExportedAttachment> {
   const { docs } = await context.refs.attachments.where('expiresAt', '==', null).get();
   for (const snapshot of docs) {

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { getChatRejectionCode } from '@contracts/account';
 import { type Attachment, FILE_NAME_HEADER } from '@contracts/attachments';
+import { hasAllConsents } from '@contracts/consents';
 import { getActivePlan } from '@contracts/entitlement';
 import { AppError } from '@contracts/errors';
 import { type Plan, PLANS } from '@contracts/plans';
@@ -13,7 +14,8 @@ import { type Plan, PLANS } from '@contracts/plans';
 import { UPLOAD_RATE_LIMIT } from './attachment-limits';
 import { saveAttachment } from './attachment-repository';
 import { extractFile, type UploadedFile } from './extraction/extract-file';
-import { createTranscriber } from './extraction/transcribe-media';
+import { createTranscriber, type TranscribeMedia } from './extraction/transcribe-media';
+import { readConsents } from '../accounts/consents';
 import { readAccount } from '../accounts/read-account';
 import { authenticateUser, type UserContext } from '../http/authenticate';
 import { parseInput } from '../http/parse-input';
@@ -44,15 +46,24 @@ async function authorizeUpload(context: UserContext): Promise<Plan> {
   return plan;
 }
 
+/** A scanned PDF takes minutes, so the consents are checked again before each page is sent. */
+function createAuthorizedTranscriber({ models, refs }: UserContext): TranscribeMedia {
+  const transcribeMedia = createTranscriber(
+    models.media,
+    AbortSignal.timeout(TRANSCRIPTION_DEADLINE_MS),
+  );
+  return async (bytes, mime) => {
+    if (!hasAllConsents(await readConsents(refs))) throw new AppError('consent_required');
+    return transcribeMedia(bytes, mime);
+  };
+}
+
 async function createAttachment(
   context: UserContext,
   file: UploadedFile,
   plan: Plan,
 ): Promise<Attachment> {
-  const transcribeMedia = createTranscriber(
-    context.models.media,
-    AbortSignal.timeout(TRANSCRIPTION_DEADLINE_MS),
-  );
+  const transcribeMedia = createAuthorizedTranscriber(context);
   const { content, ...fields } = await extractFile(file, plan, transcribeMedia);
   const attachment = { id: randomUUID(), name: file.name, sizeBytes: file.bytes.length, ...fields };
   await saveAttachment(context, attachment, content);

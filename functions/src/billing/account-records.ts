@@ -26,7 +26,7 @@ const exportedPurchaseSchema = subscriptionSchema.pick({
   startsAt: true,
   endsAt: true,
 });
-export type ExportedPurchase = z.infer<typeof exportedPurchaseSchema>;
+type ExportedPurchase = z.infer<typeof exportedPurchaseSchema>;
 
 export async function readPurchasesForExport(
   { firestore }: FunctionDependencies,

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@contracts/durations';
+import { DAY_MS, isExpired } from '@contracts/durations';
 import { PLANS } from '@contracts/plans';
 import { isHigherTier } from '@contracts/store-products';
 
@@ -9,7 +9,7 @@ import type { ReleasedSubscription, Subscription } from './subscription';
 const CYCLE_TOLERANCE_MS = DAY_MS;
 
 /** What the server knew before it read the store. */
-export interface CreditHistory {
+interface CreditHistory {
   /** The stored record of this subscription, or of the one that it replaces. */
   previous: Subscription | undefined;
   released: ReleasedSubscription | undefined;
@@ -38,7 +38,7 @@ function getInitialCreditsUsed(
   released: ReleasedSubscription | undefined,
   now: Date,
 ): number {
-  if (!released || now >= new Date(released.expiresAt)) {
+  if (!released || isExpired(released, now)) {
     // A grace period is unpaid, so it brings no allowance of its own.
     return state.status === 'grace' ? PLANS[state.tier].credits : 0;
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ParameterValues } from '@contracts/parameters';
+import { type ParameterValues, privateKeySchema } from '@contracts/parameters';
 
 export interface AppStoreConfig {
   productionUrl: string;
@@ -34,8 +34,8 @@ export const STORE_PARAMETERS = {
 };
 
 export const STORE_SECRETS = {
-  APP_STORE_PRIVATE_KEY: z.string().min(1),
-  PLAY_PRIVATE_KEY: z.string().min(1),
+  APP_STORE_PRIVATE_KEY: privateKeySchema,
+  PLAY_PRIVATE_KEY: privateKeySchema,
 };
 
 export function createStoreConfig(

@@ -1,7 +1,6 @@
 import type { ModelMessage } from 'ai';
 
-import { replaceTags } from '@contracts/answer-tags';
-import type { EarlierMessage } from '@contracts/chat';
+import type { ChatRequest, EarlierMessage } from '@contracts/chat';
 import { isCrisisMessage } from '@contracts/crisis/is-crisis-message';
 import { languageCodeSchema } from '@contracts/languages';
 import type { Source } from '@contracts/sources';
@@ -9,12 +8,17 @@ import type { Source } from '@contracts/sources';
 import type { AdmittedRequest } from './admit-request';
 import { TOKEN_BUDGETS } from './chat-limits';
 import type { RewrittenQuery } from './rewrite-query';
+import { selectHistory } from './select-history';
 import { formatInstructions, formatPassages } from './system-prompt';
 import type { Corpus } from '../corpus/corpus';
 import { detectLanguage } from '../language/detect-language';
 import { countTokens } from '../models/count-tokens';
 import { getCrisisPassages } from '../moderation/crisis-passages';
-import { retrievePassages } from '../retrieval/retrieve-passages';
+import {
+  type Passage,
+  type RetrievalQuery,
+  retrievePassages,
+} from '../retrieval/retrieve-passages';
 
 export interface AnswerPrompt {
   system: string;
@@ -29,20 +33,23 @@ export interface AnswerPrompt {
   hasSeparatelyChargedInput: boolean;
 }
 
-/** Returns the newest turns that fit the history budget, starting with a question. */
-function selectHistory(earlierMessages: EarlierMessage[]): EarlierMessage[] {
-  // Earlier tags are rewritten, because the model must cite only the current passages.
-  const history = earlierMessages
-    .filter(({ text }) => text !== '')
-    .map((message) => ({ ...message, text: replaceTags(message.text, (tagId) => `(${tagId})`) }));
-  let tokenCount = 0;
-  let startIndex = history.length;
-  for (const [index, { role, text }] of [...history.entries()].reverse()) {
-    tokenCount += countTokens(text);
-    if (tokenCount > TOKEN_BUDGETS.history) break;
-    if (role === 'user') startIndex = index;
-  }
-  return history.slice(startIndex);
+function selectLanguage(
+  { text, uiLanguage }: ChatRequest,
+  earlierMessages: EarlierMessage[],
+  rewrite: RewrittenQuery,
+): string {
+  return (
+    languageCodeSchema.safeParse(rewrite.language).data ??
+    detectLanguage(text) ??
+    earlierMessages.at(-1)?.language ??
+    uiLanguage
+  );
+}
+
+/** A search for a crisis message, or for its follow-up, would retrieve texts on punishment. */
+function selectPassages(corpus: Corpus, query: RetrievalQuery): Passage[] {
+  const isCrisis = isCrisisMessage(query.question) || isCrisisMessage(query.previousQuestion ?? '');
+  return isCrisis ? getCrisisPassages(corpus, query.language) : retrievePassages(corpus, query);
 }
 
 export function buildPrompt(
@@ -52,29 +59,17 @@ export function buildPrompt(
   rewrite: RewrittenQuery,
 ): AnswerPrompt {
   const { text: question, school, isSpoken } = request;
-  const language =
-    languageCodeSchema.safeParse(rewrite.language).data ??
-    detectLanguage(question) ??
-    earlierMessages.at(-1)?.language ??
-    request.uiLanguage;
-  const instructions = formatInstructions({
+  const language = selectLanguage(request, earlierMessages, rewrite);
+  const hasAttachments = attachments !== null;
+  const instructions = formatInstructions({ question, language, school, isSpoken, hasAttachments });
+  const passages = selectPassages(corpus, {
     question,
+    previousQuestion: earlierMessages.findLast(({ role }) => role === 'user')?.text ?? null,
     language,
-    school,
-    isSpoken,
-    hasAttachments: attachments !== null,
+    searchTerms: rewrite.searchTerms,
+    verseReferences: rewrite.verseReferences,
+    tokenBudget: TOKEN_BUDGETS.base - TOKEN_BUDGETS.output - countTokens(instructions),
   });
-  // A search for the words of a crisis message would retrieve texts on punishment.
-  const passages = isCrisisMessage(question)
-    ? getCrisisPassages(corpus, language)
-    : retrievePassages(corpus, {
-        question,
-        previousQuestion: earlierMessages.findLast(({ role }) => role === 'user')?.text ?? null,
-        language,
-        searchTerms: rewrite.searchTerms,
-        verseReferences: rewrite.verseReferences,
-        tokenBudget: TOKEN_BUDGETS.base - TOKEN_BUDGETS.output - countTokens(instructions),
-      });
 
   const system = `${instructions}\n${formatPassages(passages)}`;
   const history = selectHistory(earlierMessages);

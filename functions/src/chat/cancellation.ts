@@ -6,7 +6,7 @@ import { getTimestampAfter, HOUR_MS } from '@contracts/durations';
 
 import { runAccountTransaction } from '../firestore/account-transaction';
 import { addUpdateTime } from '../firestore/update-time';
-import type { UserContext } from '../http/authenticate';
+import type { AccountContext, UserContext } from '../http/authenticate';
 import { logError } from '../log-error';
 
 interface RequestRecord {
@@ -19,7 +19,7 @@ export function createRequestRecord(now: Date): RequestRecord {
 }
 
 /** Cancels `requestId`. If Stop overtook the request, the record created here rejects it later. */
-export async function cancelRequest(context: UserContext, requestId: string): Promise<void> {
+export async function cancelRequest(context: AccountContext, requestId: string): Promise<void> {
   const record: RequestRecord = {
     ...createRequestRecord(context.getCurrentTime()),
     isCancelRequested: true,

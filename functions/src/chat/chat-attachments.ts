@@ -36,6 +36,8 @@ export interface ChatAttachments {
   markSent: (batch: WriteBatch) => void;
   /** Records the charge. It runs after the commit's reads and before its writes, so it may do both. */
   markCharged: (transaction: Transaction) => Promise<void>;
+  /** Runs in place of `markCharged` after a Stop that cost nothing. */
+  markCancelled: (transaction: Transaction) => Promise<void>;
 }
 
 /** Returns null when neither the question nor its chat has a file. */

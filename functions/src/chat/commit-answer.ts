@@ -88,6 +88,8 @@ export function commitAnswer(
       await attachments?.markCharged(transaction);
       transaction.create(refs.ledger.doc(request.requestId), ledgerEntry);
       transaction.update(refs.entitlement, { creditsUsed });
+    } else if (answer.status === 'stopped') {
+      await attachments?.markCancelled(transaction);
     }
     // The chat may have been deleted, and the lease may have expired, while the answer streamed.
     const isConversationLive = stored.conversation.get('deletedAt') === null;

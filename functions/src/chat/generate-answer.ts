@@ -9,7 +9,7 @@ import type { AnswerPrompt } from './build-prompt';
 import { countTokens } from '../models/count-tokens';
 import { loadLanguageModel } from '../models/load-language-model';
 
-export interface Generation {
+interface Generation {
   status: FinalStatus;
   usage: TokenUsage;
 }

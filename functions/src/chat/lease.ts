@@ -1,12 +1,10 @@
-import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { getTimestampAfter } from '@contracts/durations';
+import { getTimestampAfter, isExpired } from '@contracts/durations';
 import { mergeAnswers, messageSchema } from '@contracts/messages';
 
 import { addUpdateTime } from '../firestore/update-time';
-import type { UserRefs } from '../firestore/user-refs';
-import type { UserContext } from '../http/authenticate';
+import type { AccountContext, UserContext } from '../http/authenticate';
 import { rateWindowSchema } from '../http/rate-limit';
 import { logError } from '../log-error';
 
@@ -23,25 +21,15 @@ export type Lease = z.infer<typeof leaseSchema>;
 export const RELEASED_LEASE_FIELDS = { requestId: null, answerId: null, expiresAt: null };
 export const INITIAL_LEASE: Lease = { ...RELEASED_LEASE_FIELDS, rateWindow: null };
 
-interface LeaseContext {
-  firestore: Firestore;
-  refs: UserRefs;
-  getCurrentTime: () => Date;
-}
-
-export function isLeaseExpired({ expiresAt }: Lease, now: Date): boolean {
-  return expiresAt !== null && now >= new Date(expiresAt);
-}
-
 /** Releases the lease of a crashed instance and ends its answer, uncharged. */
 export async function releaseExpiredLease({
   firestore,
   refs,
   getCurrentTime,
-}: LeaseContext): Promise<void> {
+}: AccountContext): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const lease = leaseSchema.optional().parse((await transaction.get(refs.lease)).data());
-    if (!lease || !isLeaseExpired(lease, getCurrentTime())) return;
+    if (!lease || !isExpired(lease, getCurrentTime())) return;
 
     const snapshot = lease.answerId
       ? await transaction.get(refs.messages.doc(lease.answerId))

@@ -1,15 +1,11 @@
-import {
-  applyContentEvent,
-  type ChatEvent,
-  type ContentEvent,
-  type EarlierMessage,
-} from '@contracts/chat';
+import { applyContentEvent, type ContentEvent, type EarlierMessage } from '@contracts/chat';
 import { createTitle } from '@contracts/conversations';
 import type { TokenUsage } from '@contracts/credits';
 import type { Message } from '@contracts/messages';
 
 import type { AdmittedRequest } from './admit-request';
 import { buildPrompt } from './build-prompt';
+import type { EventSender } from './event-stream';
 import { generateAnswer } from './generate-answer';
 import { rewriteQuery } from './rewrite-query';
 import { openCorpus } from '../corpus/corpus';
@@ -30,7 +26,7 @@ export async function produceAnswer(
   admitted: AdmittedRequest,
   earlierMessages: EarlierMessage[],
   cancelSignal: AbortSignal,
-  sendEvent: (event: ChatEvent) => void,
+  sendEvent: EventSender,
 ): Promise<ProducedAnswer> {
   const corpus = openCorpus(context.corpusPath);
   const rewrite = await rewriteQuery(context, admitted.request.text, earlierMessages, cancelSignal);

@@ -3,11 +3,12 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { ChatRequest } from '@contracts/chat';
 import type { Consent } from '@contracts/consents';
 import { type Conversation, conversationSchema } from '@contracts/conversations';
+import { isExpired } from '@contracts/durations';
 import { type Entitlement, entitlementSchema, isRenewalDue } from '@contracts/entitlement';
 import { AppError } from '@contracts/errors';
 import { type Message, messageSchema } from '@contracts/messages';
 
-import { isLeaseExpired, type Lease, leaseSchema, releaseExpiredLease } from './lease';
+import { type Lease, leaseSchema, releaseExpiredLease } from './lease';
 import { readConsents } from '../accounts/consents';
 import { readEntitlement } from '../accounts/read-account';
 import { readDocuments } from '../firestore/read-documents';
@@ -32,24 +33,22 @@ async function readStoredState(
   { firestore, refs, uid }: UserContext,
   request: ChatRequest,
 ): Promise<ChatState> {
-  const [consents, stored] = await Promise.all([
-    readConsents(refs),
-    readDocuments(firestore, {
-      user: refs.user,
-      entitlement: refs.entitlement,
-      lease: refs.lease,
-      record: refs.requests.doc(request.requestId),
-      ledgerEntry: refs.ledger.doc(request.requestId),
-      conversation: refs.conversations.doc(request.conversationId),
-      question: refs.messages.doc(request.questionId),
-      answer: refs.messages.doc(request.answerId),
-    }),
-  ]);
+  const stored = await readDocuments(firestore, {
+    user: refs.user,
+    entitlement: refs.entitlement,
+    lease: refs.lease,
+    record: refs.requests.doc(request.requestId),
+    ledgerEntry: refs.ledger.doc(request.requestId),
+    conversation: refs.conversations.doc(request.conversationId),
+    question: refs.messages.doc(request.questionId),
+    answer: refs.messages.doc(request.answerId),
+  });
   if (!isLiveAccount(stored.user) || !stored.lease.updateTime) {
     throw new AppError('unauthenticated', `Account ${uid} is deleted`);
   }
   return {
-    consents,
+    // Read after the lease: a withdrawal that this read misses then fails the lease precondition.
+    consents: await readConsents(refs),
     entitlement: entitlementSchema.parse(stored.entitlement.data()),
     lease: leaseSchema.parse(stored.lease.data()),
     leaseUpdateTime: stored.lease.updateTime,
@@ -68,7 +67,7 @@ export async function readChatState(
 ): Promise<ChatState> {
   const state = await readStoredState(context, request);
   const now = context.getCurrentTime();
-  if (!isLeaseExpired(state.lease, now) && !isRenewalDue(state.entitlement, now)) return state;
+  if (!isExpired(state.lease, now) && !isRenewalDue(state.entitlement, now)) return state;
   await Promise.all([releaseExpiredLease(context), readEntitlement(context)]);
   return readStoredState(context, request);
 }

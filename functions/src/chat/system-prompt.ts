@@ -42,7 +42,7 @@ const SCHOOL_NAMES: Record<School, string> = {
 
 const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
 
-export interface InstructionOptions {
+interface InstructionOptions {
   question: string;
   language: string;
   school: School | null;

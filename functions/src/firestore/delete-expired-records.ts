@@ -2,10 +2,13 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { releaseExpiredLease } from '../chat/lease';
 import type { FunctionDependencies } from '../dependencies';
+import { processDueDocuments } from './process-due-documents';
 import { getUserRefs } from './user-refs';
+import { purgeConversation } from '../history/delete-conversation';
+import type { AccountContext } from '../http/authenticate';
 
 /** Collection groups whose documents are deleted, with their subcollections, after `expiresAt`. */
-export const EXPIRING_COLLECTIONS = [
+const EXPIRING_COLLECTIONS = [
   'attachments',
   'exports',
   'rateLimits',
@@ -15,34 +18,37 @@ export const EXPIRING_COLLECTIONS = [
 ];
 
 const PAGE_SIZE = 200;
-const MAX_PAGE_COUNT = 200;
 
-async function processExpiredDocuments(
-  { firestore, getCurrentTime }: FunctionDependencies,
-  collectionId: string,
-  processDocument: (ref: DocumentReference) => Promise<void>,
-): Promise<void> {
-  const query = firestore
-    .collectionGroup(collectionId)
-    .where('expiresAt', '<=', getCurrentTime().toISOString())
-    .select()
-    .limit(PAGE_SIZE);
-  for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex += 1) {
-    const page = await query.get();
-    await Promise.all(page.docs.map(({ ref }) => processDocument(ref)));
-    if (page.size < PAGE_SIZE) return;
-  }
+function getOwnerContext(
+  dependencies: FunctionDependencies,
+  ref: DocumentReference,
+): AccountContext {
+  const uid = ref.parent.parent?.id;
+  if (!uid) throw new Error(`ref must be under users/{uid}, received ${ref.path}`);
+  return { ...dependencies, refs: getUserRefs(dependencies.firestore, uid) };
 }
 
+/** Deletes expired documents, and what a crashed answer or an interrupted deletion left behind. */
 export async function deleteExpiredRecords(dependencies: FunctionDependencies): Promise<void> {
-  const { firestore } = dependencies;
-  await processExpiredDocuments(dependencies, 'leases', async (leaseRef) => {
-    const uid = leaseRef.parent.parent?.id;
-    if (uid) await releaseExpiredLease({ ...dependencies, refs: getUserRefs(firestore, uid) });
-  });
+  const { firestore, getCurrentTime } = dependencies;
+
+  function cleanCollectionGroup(
+    collectionId: string,
+    timeField: string,
+    cleanDocument: (ref: DocumentReference) => Promise<void>,
+  ): Promise<void> {
+    const query = firestore.collectionGroup(collectionId);
+    const job = { name: `Cleanup of ${collectionId}`, query, timeField, pageSize: PAGE_SIZE };
+    return processDueDocuments(job, getCurrentTime(), cleanDocument);
+  }
+
+  await cleanCollectionGroup('leases', 'expiresAt', (ref) =>
+    releaseExpiredLease(getOwnerContext(dependencies, ref)),
+  );
+  await cleanCollectionGroup('conversations', 'purgeRetryAt', (ref) =>
+    purgeConversation(getOwnerContext(dependencies, ref), ref.id),
+  );
   for (const collectionId of EXPIRING_COLLECTIONS) {
-    await processExpiredDocuments(dependencies, collectionId, (ref) =>
-      firestore.recursiveDelete(ref),
-    );
+    await cleanCollectionGroup(collectionId, 'expiresAt', (ref) => firestore.recursiveDelete(ref));
   }
 }

@@ -14,6 +14,9 @@ export interface UserContext extends FunctionDependencies {
   refs: UserRefs;
 }
 
+/** The part of `UserContext` that a background job can supply without a caller. */
+export type AccountContext = Pick<UserContext, 'firestore' | 'refs' | 'getCurrentTime'>;
+
 /** Any other Auth error is an outage, which must not sign the user out. */
 const REJECTED_TOKEN_CODES = [
   'auth/argument-error',
@@ -23,6 +26,17 @@ const REJECTED_TOKEN_CODES = [
   'auth/user-disabled',
   'auth/user-not-found',
 ];
+
+/** The SDK reports a failed download of Google's signing keys as `auth/argument-error`. */
+const KEY_FETCH_FAILURE_PATTERN = /^Error (fetching public keys|while making request)/;
+
+function isTokenRejection(error: unknown): error is FirebaseAuthError {
+  return (
+    error instanceof FirebaseAuthError &&
+    REJECTED_TOKEN_CODES.includes(error.code) &&
+    !KEY_FETCH_FAILURE_PATTERN.test(error.message)
+  );
+}
 
 export async function verifyBearerToken(
   { auth }: FunctionDependencies,
@@ -34,7 +48,7 @@ export async function verifyBearerToken(
     // The emulator always checks revocation; production does so only with this argument.
     return await auth.verifyIdToken(idToken, true);
   } catch (error) {
-    if (error instanceof FirebaseAuthError && REJECTED_TOKEN_CODES.includes(error.code)) {
+    if (isTokenRejection(error)) {
       throw new AppError('unauthenticated', `ID token was rejected: ${error.code}`);
     }
     throw error;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { getTimestampAfter } from '@contracts/durations';
+import { getTimestampAfter, isExpired } from '@contracts/durations';
 import { AppError } from '@contracts/errors';
 
-import type { UserContext } from './authenticate';
+import type { AccountContext } from './authenticate';
 import { runAccountTransaction } from '../firestore/account-transaction';
 
 export interface RateLimit {
@@ -13,7 +13,7 @@ export interface RateLimit {
 }
 
 export const rateWindowSchema = z.object({ requestCount: z.int(), expiresAt: z.iso.datetime() });
-export type RateWindow = z.infer<typeof rateWindowSchema>;
+type RateWindow = z.infer<typeof rateWindowSchema>;
 
 /** Returns the fixed window after one more request, or throws `rate_limited`. */
 export function advanceRateWindow(
@@ -21,7 +21,7 @@ export function advanceRateWindow(
   limit: RateLimit,
   now: Date,
 ): RateWindow {
-  if (!window || now >= new Date(window.expiresAt)) {
+  if (!window || isExpired(window, now)) {
     return { requestCount: 1, expiresAt: getTimestampAfter(now, limit.windowMs) };
   }
   if (window.requestCount >= limit.maxRequestCount) {
@@ -33,10 +33,7 @@ export function advanceRateWindow(
   return { ...window, requestCount: window.requestCount + 1 };
 }
 
-export async function enforceRateLimit(
-  context: Pick<UserContext, 'firestore' | 'refs' | 'getCurrentTime'>,
-  limit: RateLimit,
-): Promise<void> {
+export async function enforceRateLimit(context: AccountContext, limit: RateLimit): Promise<void> {
   const windowRef = context.refs.rateLimits.doc(limit.name);
   await runAccountTransaction(context, async (transaction) => {
     const snapshot = await transaction.get(windowRef);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { IdentityProvider } from '@contracts/account';
-import type { ParameterValues } from '@contracts/parameters';
+import { type ParameterValues, privateKeySchema } from '@contracts/parameters';
 
 /** Apple issues no client secret; the client signs one with this key. */
 export interface AppleSigningKey {
@@ -26,7 +26,7 @@ export const IDENTITY_PARAMETERS = {
 };
 
 export const IDENTITY_SECRETS = {
-  APPLE_SIGN_IN_PRIVATE_KEY: z.string().trim().startsWith('-----BEGIN PRIVATE KEY-----'),
+  APPLE_SIGN_IN_PRIVATE_KEY: privateKeySchema,
   GOOGLE_CLIENT_SECRET: z.string().trim().min(1),
   MICROSOFT_CLIENT_SECRET: z.string().trim().min(1),
   LINKEDIN_CLIENT_SECRET: z.string().trim().min(1),

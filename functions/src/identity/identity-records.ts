@@ -7,8 +7,7 @@ import { z } from 'zod';
 import { DAY_MS } from '@contracts/durations';
 
 import { discoverProvider } from './discover-provider';
-import { createKeyedHash } from '../accounts/keyed-hash';
-import type { Identity } from '../accounts/token-identity';
+import { getIdentityId, type Identity } from '../accounts/token-identity';
 import type { FunctionDependencies } from '../dependencies';
 import { getUserRefs } from '../firestore/user-refs';
 import { logError } from '../log-error';
@@ -26,11 +25,9 @@ const identityRecordSchema = z.object({
 
 function getIdentityRef(
   { firestore, hmacKey }: FunctionDependencies,
-  { provider, authSubject }: Identity,
+  identity: Identity,
 ): DocumentReference {
-  return firestore
-    .collection('identities')
-    .doc(createKeyedHash(hmacKey, `${provider}:${authSubject}`));
+  return firestore.collection('identities').doc(getIdentityId(hmacKey, identity));
 }
 
 async function isAccountDeleted(

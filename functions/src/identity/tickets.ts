@@ -5,7 +5,7 @@ import { calculatePKCECodeChallenge } from 'openid-client';
 import { z } from 'zod';
 
 import { identityProviderSchema } from '@contracts/account';
-import { getTimestampAfter, MINUTE_MS } from '@contracts/durations';
+import { getTimestampAfter, isExpired, MINUTE_MS } from '@contracts/durations';
 import { AppError } from '@contracts/errors';
 
 import type { FunctionDependencies } from '../dependencies';
@@ -47,7 +47,7 @@ export async function consumeTicket(
   const codeChallenge = await calculatePKCECodeChallenge(codeVerifier);
   return firestore.runTransaction(async (transaction) => {
     const record = ticketRecordSchema.optional().parse((await transaction.get(ticketRef)).data());
-    if (!record || getCurrentTime() >= new Date(record.expiresAt)) {
+    if (!record || isExpired(record, getCurrentTime())) {
       throw new AppError('sign_in_failed', 'ticket is unknown, used or expired');
     }
     if (record.codeChallenge !== codeChallenge) {

@@ -8,7 +8,7 @@ import { AppError } from '@contracts/errors';
 import type { FunctionDependencies } from '../dependencies';
 import { verifyBearerToken } from '../http/authenticate';
 
-export interface ModeratorContext extends FunctionDependencies {
+interface ModeratorContext extends FunctionDependencies {
   moderatorName: string;
 }
 

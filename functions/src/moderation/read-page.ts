@@ -4,14 +4,11 @@ import type { z } from 'zod';
 import { PAGE_SIZE } from '@contracts/moderation';
 import type { PageCursor } from '@contracts/submissions';
 
+import { countDocuments } from '../firestore/count-documents';
+
 interface Page<Item> {
   items: Item[];
   nextCursor: PageCursor;
-}
-
-/** Counts index entries; it reads no document. */
-export async function countDocuments(query: Query): Promise<number> {
-  return (await query.count().get()).data().count;
 }
 
 /** Reads the page of `query` after `cursor`, newest first, with only the fields of `itemSchema`. */

@@ -11,7 +11,7 @@ import {
 } from '@contracts/moderation';
 import { REPORT_CATEGORIES, REVIEW_STATUSES } from '@contracts/submissions';
 
-import { countDocuments } from './read-page';
+import { countDocuments } from '../firestore/count-documents';
 
 /** Each submission matches exactly one of these filters. */
 const COUNTED_FILTERS = REVIEW_STATUSES.flatMap((status): QueueFilter[] => [

@@ -1,12 +1,12 @@
 import type { Query } from 'firebase-admin/firestore';
 
-import { iterateQuery } from './iterate-query';
 import { getLegalText } from './legal-texts';
 import { queryTopLevelRecords } from './top-level-records';
 import { exportAttachments } from '../attachments/export-attachments';
 import { readPurchasesForExport } from '../billing/account-records';
+import { countDocuments } from '../firestore/count-documents';
+import { iterateQuery } from '../firestore/iterate-query';
 import type { UserContext } from '../http/authenticate';
-import { countDocuments } from '../moderation/read-page';
 
 const FORMAT_VERSION = 1;
 

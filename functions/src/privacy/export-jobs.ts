@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, getTimestampAfter, HOUR_MS, MINUTE_MS } from '@contracts/durations';
+import { DAY_MS, getTimestampAfter, HOUR_MS, isExpired, MINUTE_MS } from '@contracts/durations';
 import { type ExportJob, exportJobSchema, isExportInProgress } from '@contracts/privacy';
 
 import { deleteExports } from './delete-exports';
@@ -21,11 +21,11 @@ export async function readExportJob({
 }: UserContext): Promise<ExportJob | null> {
   const snapshot = await refs.exports.orderBy('createdAt', 'desc').limit(1).get();
   const job = exportJobSchema.optional().parse(snapshot.docs[0]?.data());
-  const nowMs = getCurrentTime().getTime();
-  if (!job || nowMs >= Date.parse(job.expiresAt)) return null;
+  const now = getCurrentTime();
+  if (!job || isExpired(job, now)) return null;
 
   const hasTimedOut =
-    isExportInProgress(job) && nowMs - Date.parse(job.createdAt) >= EXPORT_TIMEOUT_MS;
+    isExportInProgress(job) && now.getTime() - Date.parse(job.createdAt) >= EXPORT_TIMEOUT_MS;
   return hasTimedOut ? { ...job, status: 'failed' } : job;
 }
 

@@ -96,7 +96,8 @@ async function requestStatuses(config: AppStoreConfig, transactionId: string): P
   // App Review buys in the sandbox, and production answers 401 until the app's first release.
   if (response.status !== 404 && response.status !== 401) return response;
   const sandboxResponse = await requestStore(`${config.sandboxUrl}${path}`, options);
-  return sandboxResponse.ok ? sandboxResponse : response;
+  // After a 401, production may still know a transaction that the sandbox does not.
+  return response.status === 401 && !sandboxResponse.ok ? response : sandboxResponse;
 }
 
 /** Reads the App Store Server API. TLS authenticates the response, including the JWS values in it. */

@@ -61,8 +61,12 @@ describe('App Store', () => {
     expect(await readAppStoreState(appStore, '1')).toMatchObject({ isSandbox: true });
   });
 
-  it('treats a rejected key as an outage, not as an invalid purchase', async () => {
-    mockResponses(401, 401);
+  it.each([
+    ['a rejected key', [401, 401]],
+    ['a key that only production rejects', [401, 404]],
+    ['a sandbox failure', [404, 503]],
+  ])('treats %s as an outage, not as an invalid purchase', async (_description, statuses) => {
+    mockResponses(...statuses);
 
     await expect(readAppStoreState(appStore, '1')).rejects.toMatchObject({
       code: 'store_unavailable',
