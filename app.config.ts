@@ -6,6 +6,7 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { ATTACHMENT_PLUGINS } from './plugins/attachment-plugins';
 import { PERMISSION_LOCALES } from './plugins/permission-texts';
+import { withDisabledUrlCache } from './plugins/with-disabled-url-cache';
 import { withHistoryStorage } from './plugins/with-history-storage';
 import { withVoiceFeatures } from './plugins/with-voice-features';
 import { BRAND_COLORS, DARK_COLORS } from './src/constants/colors';
@@ -65,5 +66,7 @@ const config: ExpoConfig = {
 };
 
 export default function createConfig({ config: initialConfig }: ConfigContext): ExpoConfig {
-  return withVoiceFeatures(withHistoryStorage({ ...initialConfig, ...config }));
+  return withVoiceFeatures(
+    withHistoryStorage(withDisabledUrlCache({ ...initialConfig, ...config })),
+  );
 }

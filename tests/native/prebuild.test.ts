@@ -129,6 +129,12 @@ describe('iOS', () => {
     ).toContain(LOCALES[language].permissions.microphone);
   });
 
+  it('disables the URL cache at launch', () => {
+    expect(project.readText('ios/Tabayyun/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^{]*\{\s+URLCache\.shared = /,
+    );
+  });
+
   it('declares no background mode', () => {
     expect(project.readInfoPlist().UIBackgroundModes).toBeUndefined();
   });
