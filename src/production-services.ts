@@ -8,8 +8,10 @@ import { createBrowserIdentity } from '@/services/auth/browser-identity';
 import { createFirebaseAuthService, initializePersistentAuth } from '@/services/auth/firebase-auth';
 import { createStoreBilling } from '@/services/billing/store-billing';
 import { startBugsnag } from '@/services/crash-reports/bugsnag';
+import { applyNativeTheme } from '@/services/device/color-scheme';
 import { createNetInfoMonitor } from '@/services/device/connectivity';
 import { applyNativeDirection } from '@/services/device/layout-direction';
+import { moveNativeScreenReaderFocus } from '@/services/device/screen-reader';
 import { shareNativeText } from '@/services/device/share-text';
 import { createFirestoreHistory } from '@/services/history/firestore-history';
 import { deviceFileSharing } from '@/services/privacy/device-file-sharing';
@@ -45,5 +47,7 @@ export function createProductionServices(): AppServices {
     voice: createNativeVoiceServices(firebaseAuth),
     shareText: shareNativeText,
     applyDirection: applyNativeDirection,
+    applyTheme: applyNativeTheme,
+    moveScreenReaderFocus: moveNativeScreenReaderFocus,
   };
 }

@@ -5,8 +5,10 @@ import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite'
 
 import type { AppServices } from '@/services/app-services';
 import { createFirebaseAuthService, initializePersistentAuth } from '@/services/auth/firebase-auth';
+import { applyNativeTheme } from '@/services/device/color-scheme';
 import { createNetInfoMonitor } from '@/services/device/connectivity';
 import { applyNativeDirection } from '@/services/device/layout-direction';
+import { moveNativeScreenReaderFocus } from '@/services/device/screen-reader';
 import { shareNativeText } from '@/services/device/share-text';
 import { createFirestoreHistory } from '@/services/history/firestore-history';
 
@@ -44,7 +46,9 @@ export function createDevelopmentServices(): AppServices {
     fileSharing: developmentFileSharing,
     voice: createDevelopmentVoiceServices(),
     shareText: IS_BROWSER ? shareBrowserText : shareNativeText,
-    // In a browser, BrowserFrame applies the direction without a reload.
+    // In a browser, BrowserFrame applies the direction and the theme.
     applyDirection: IS_BROWSER ? () => Promise.resolve() : applyNativeDirection,
+    applyTheme: IS_BROWSER ? () => {} : applyNativeTheme,
+    moveScreenReaderFocus: IS_BROWSER ? () => {} : moveNativeScreenReaderFocus,
   };
 }

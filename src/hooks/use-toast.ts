@@ -6,7 +6,7 @@ export const TOAST_DURATION_MS = 6_000;
 const BASE_DURATION_MS = 2_000;
 const DURATION_PER_CHARACTER_MS = 60;
 
-export interface Toast {
+interface Toast {
   id: number;
   message: string;
   durationMs: number;

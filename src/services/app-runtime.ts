@@ -22,6 +22,26 @@ export interface AppRuntime extends CoreRuntime {
   voice: VoiceRuntime;
 }
 
+/** Erases the personal data that the device holds outside the history cache. */
+function subscribeToErasures(
+  { session, settings, services }: CoreRuntime,
+  history: HistoryService,
+  queryClient: QueryClient,
+): void {
+  session.subscribeToUid((uid) => {
+    if (uid) return;
+    queryClient.clear();
+    // The school of law reveals a religious belief and would shape the next account's answers.
+    settings.updateSettings({ school: null }).catch(services.crashReporter.reportError);
+  });
+
+  // A shared export file holds every chat.
+  session.subscribeToUid(() => services.fileSharing.deleteFiles());
+  history.store.subscribe(({ conversations }, previousState) => {
+    if (conversations.size < previousState.conversations.size) services.fileSharing.deleteFiles();
+  });
+}
+
 export function createAppRuntime(services: AppServices, storage?: KeyValueStore): AppRuntime {
   const core = createCoreRuntime(services, storage);
   const history = createHistoryService(core);
@@ -37,11 +57,7 @@ export function createAppRuntime(services: AppServices, storage?: KeyValueStore)
     },
   });
 
-  core.session.subscribeToUid((uid) => {
-    if (!uid) queryClient.clear();
-    // A shared export file holds every chat.
-    services.fileSharing.deleteFiles();
-  });
+  subscribeToErasures(core, history, queryClient);
   subscribeToSyncTriggers(core, () => {
     core.session
       .refreshAccount()

@@ -1,5 +1,7 @@
 import type { Firestore } from 'firebase/firestore/lite';
+import type { HostInstance } from 'react-native';
 
+import type { Settings } from '@/storage/settings-repository';
 import type { Direction } from '@contracts/languages';
 
 import type { Fetch } from './api/api-client';
@@ -29,4 +31,6 @@ export interface AppServices {
   voice: VoiceServices;
   shareText: (text: string) => Promise<void>;
   applyDirection: (direction: Direction) => Promise<void>;
+  applyTheme: (theme: Settings['theme']) => void;
+  moveScreenReaderFocus: (element: HostInstance) => void;
 }

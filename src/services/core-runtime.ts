@@ -14,6 +14,8 @@ export interface CoreRuntime {
   api: ApiClient;
   /** `isOnline` is null until the device has reported its state. */
   connectivity: StoreApi<{ isOnline: boolean | null }>;
+  /** False while the device has not reported its state. */
+  isOffline: () => boolean;
   settings: SettingsService;
   session: SessionService;
 }
@@ -24,8 +26,9 @@ export function createCoreRuntime(
 ): CoreRuntime {
   const connectivity = createStore<{ isOnline: boolean | null }>(() => ({ isOnline: null }));
   services.connectivityMonitor.subscribe((isOnline) => connectivity.setState({ isOnline }));
-  const api = createApiClient(services, () => connectivity.getState().isOnline === false);
-  const settings = createSettingsService(storage);
+  const isOffline = (): boolean => connectivity.getState().isOnline === false;
+  const api = createApiClient(services, isOffline);
+  const settings = createSettingsService({ services, storage });
   const session = createSessionService({ services, storage, api, settings });
-  return { services, storage, api, connectivity, settings, session };
+  return { services, storage, api, connectivity, isOffline, settings, session };
 }

@@ -8,7 +8,7 @@ export function subscribeToSyncTriggers(
   synchronize: () => void,
 ): void {
   function synchronizeIfPossible(): void {
-    if (session.store.getState().session && connectivity.getState().isOnline) synchronize();
+    if (session.getSession() && connectivity.getState().isOnline) synchronize();
   }
 
   session.subscribeToUid(synchronizeIfPossible);

@@ -9,7 +9,7 @@ export type KeyValueStore = Pick<
 export const deviceStore: KeyValueStore = AsyncStorage;
 
 /** Raise it with a migration whenever an existing record would no longer parse. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(STORAGE_FORMAT_VERSION), value: z.unknown() });
 

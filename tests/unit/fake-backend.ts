@@ -51,7 +51,7 @@ function createAnswerStream(request: ChatRequest, signal: AbortSignal, account: 
   };
 }
 
-export type AnswerStream = ReturnType<typeof createAnswerStream>;
+type AnswerStream = ReturnType<typeof createAnswerStream>;
 
 /** Stands in for `fetch`. A handler returns the response body, or throws an `AppError` to refuse. */
 export function createFakeBackend(account: Account) {

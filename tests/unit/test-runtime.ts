@@ -82,6 +82,8 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
     voice: createMockVoiceServices(),
     shareText: jest.fn().mockResolvedValue(undefined),
     applyDirection: jest.fn().mockResolvedValue(undefined),
+    applyTheme: jest.fn(),
+    moveScreenReaderFocus: jest.fn(),
     ...options.services,
   };
   const runtime = createAppRuntime(services);

@@ -31,6 +31,8 @@ const uploadBlob: FilePicker['uploadFile'] = async (
 /** The Expo pickers work in a browser and return blob URLs; expo-file-system does not. */
 const browserFilePicker: FilePicker = {
   ...deviceFilePicker,
+  requestCameraPermission: async () =>
+    (await navigator.permissions.query({ name: 'camera' })).state !== 'denied',
   getFileSize: async (uri) => (await readBlob(uri)).size,
   uploadFile: uploadBlob,
   deleteFile: (uri) => URL.revokeObjectURL(uri),

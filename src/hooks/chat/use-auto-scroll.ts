@@ -1,6 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, Platform } from 'react-native';
 
 import { useResizeAnchor } from './use-resize-anchor';
 
@@ -43,7 +43,10 @@ export function useAutoScroll<Item>(
   }
 
   function followEnd(): void {
-    if (isFollowing && !isDraggingRef.current) scrollToEnd();
+    if (!isFollowing || isDraggingRef.current) return;
+    // Android runs a frame's scroll commands before it applies that frame's new sizes.
+    if (Platform.OS === 'android') requestAnimationFrame(scrollToEnd);
+    else scrollToEnd();
   }
 
   // `initialScrollIndex` leaves the rows before it blank in a list that is too short to scroll.

@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 
+import { getLastQuestionText } from '@/services/chat/chat-state';
 import { isCrisisMessage } from '@contracts/crisis/is-crisis-message';
 import { type ErrorCode, getErrorCode } from '@contracts/errors';
 
@@ -46,7 +47,7 @@ export function useQuestionActions(): QuestionActions {
       ),
     sendQuestion: (text) => submitQuestion(text, () => chat.sendQuestion(text)),
     retryLastAnswer: () =>
-      submitQuestion(chat.store.getState().messages.at(-2)?.text ?? '', chat.retryLastAnswer),
+      submitQuestion(getLastQuestionText(chat.store.getState()), chat.retryLastAnswer),
     stopAnswer: chat.stopAnswer,
   };
 }

@@ -7,14 +7,14 @@ import type { AuthService } from '../auth/auth-service';
 
 const ENDPOINT_TIMEOUT_MS = 30_000;
 
-export interface PostOptions {
+interface PostOptions {
   body: string | Uint8Array<ArrayBuffer>;
   /** `Content-Type` defaults to JSON. */
   headers?: Record<string, string>;
   signal: AbortSignal;
 }
 
-export type FetchResponse = Pick<Response, 'ok' | 'status' | 'text' | 'body'>;
+type FetchResponse = Pick<Response, 'ok' | 'status' | 'text' | 'body'>;
 export type Fetch = (
   url: string,
   options: PostOptions & { method: 'POST' },

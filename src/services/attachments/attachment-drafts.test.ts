@@ -229,3 +229,23 @@ it("keeps a saved chat's files on leaving it", async () => {
 
   expect(getDeletedIds()).toEqual([]);
 });
+
+it("keeps a saved chat's chip when temporary mode is turned on and off", async () => {
+  const { chat, attachFile, getDrafts } = await launchWithSentFile(false);
+  const draft = await attachFile();
+
+  chat.toggleTemporaryChat();
+  chat.toggleTemporaryChat();
+
+  expect(getDrafts()).toEqual([draft]);
+});
+
+it('discards the chip of an empty chat that became temporary, on leaving it', async () => {
+  const { chat, attachFile, getDrafts } = await launchComposer();
+  await attachFile();
+  chat.toggleTemporaryChat();
+
+  chat.startNewChat();
+
+  expect(getDrafts()).toEqual([]);
+});

@@ -33,7 +33,7 @@ export interface AttachmentDrafts {
 }
 
 function getCurrentPlan({ session }: CoreRuntime): Plan {
-  const entitlement = session.store.getState().session?.account.entitlement;
+  const entitlement = session.getSession()?.account.entitlement;
   return entitlement ? getActivePlan(entitlement, new Date()) : 'none';
 }
 
@@ -41,6 +41,8 @@ export function createAttachmentDrafts(core: CoreRuntime, chat: ChatEngine): Att
   const { filePicker, crashReporter } = core.services;
   const store = createStore<{ drafts: AttachmentDraft[] }>(() => ({ drafts: [] }));
   const uploadControllers = new Map<string, AbortController>();
+  /** The chips that a saved chat left in the composer. They outlast a temporary chat. */
+  let savedChatDraftIds: string[] = [];
 
   function setUploadState(draftId: string, upload: UploadState): void {
     store.setState(({ drafts }) => ({
@@ -107,19 +109,22 @@ export function createAttachmentDrafts(core: CoreRuntime, chat: ChatEngine): Att
     sentDrafts.forEach(({ file }) => filePicker.deleteFile(file.uri));
   }
 
-  /** Deletes the chips and, if `leftChat` is temporary, the files that were sent in it. */
-  async function discardFiles(leftChat: OpenChat): Promise<void> {
+  /** Deletes the chips but `keptDraftIds` and, if `leftChat` is temporary, the files sent in it. */
+  async function discardFiles(leftChat: OpenChat, keptDraftIds: string[] = []): Promise<void> {
+    const drafts = store.getState().drafts.filter(({ id }) => !keptDraftIds.includes(id));
     const messages = leftChat.isTemporary ? leftChat.messages : [];
     await Promise.all([
-      ...store.getState().drafts.map(removeDraft),
+      ...drafts.map(removeDraft),
       ...messages.map(({ attachments }) => deleteUploads(core, attachments)),
     ]);
   }
 
   filePicker.deleteAllFiles();
   chat.store.subscribe(({ conversationId }, previousChat) => {
-    const hasLeftChat = conversationId !== previousChat.conversationId;
-    if (hasLeftChat && previousChat.isTemporary) void discardFiles(previousChat);
+    if (conversationId === previousChat.conversationId) return;
+    if (previousChat.isTemporary) void discardFiles(previousChat, savedChatDraftIds);
+    else if (previousChat.messages.length > 0)
+      savedChatDraftIds = store.getState().drafts.map(({ id }) => id);
   });
   core.session.addSignOutTask(() => discardFiles(chat.store.getState()));
   // A session that the server ends runs no sign-out task.

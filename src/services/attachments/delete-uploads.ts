@@ -8,7 +8,7 @@ export async function deleteUploads(
   { api, services, session }: CoreRuntime,
   attachments: Attachment[],
 ): Promise<void> {
-  if (!session.store.getState().session) return;
+  if (!session.getSession()) return;
   await Promise.all(
     attachments.map(({ id }) => api.callEndpoint(DELETE_ATTACHMENT, { attachmentId: id })),
   ).catch((error: unknown) => reportUnexpectedError(services.crashReporter, error));

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { applicationId } from 'expo-application';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -7,6 +8,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { MAX_IMAGE_DIMENSION } from '@contracts/attachments';
 
@@ -32,9 +34,15 @@ function deleteEntry(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** iOS copies a picked document into this directory, and expo-document-picker copies it again. */
+function deleteDocumentInbox(): void {
+  deleteEntry(new Directory(Paths.document.parentDirectory, 'tmp', `${applicationId}-Inbox`));
+}
+
 export const deviceFilePicker: FilePicker = {
   async pickDocuments(mimeTypes) {
     const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: true });
+    if (Platform.OS === 'ios') deleteDocumentInbox();
     return assets ?? [];
   },
   // The system's photo picker runs outside the app and needs no permission.

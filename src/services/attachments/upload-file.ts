@@ -11,7 +11,7 @@ import type { CoreRuntime } from '../core-runtime';
 type UploadOptions = Omit<FileUploadOptions, 'headers'>;
 
 async function postFile(
-  { services, connectivity }: CoreRuntime,
+  { services, isOffline }: CoreRuntime,
   { uri, name }: PickedFile,
   options: UploadOptions,
 ): Promise<Attachment> {
@@ -23,10 +23,7 @@ async function postFile(
     });
     return { ok: status === 200, status, body: null, text: () => Promise.resolve(body) };
   };
-  const api = createApiClient(
-    { ...services, fetch: fetchWithFileBody },
-    () => connectivity.getState().isOnline === false,
-  );
+  const api = createApiClient({ ...services, fetch: fetchWithFileBody }, isOffline);
   const response = await api.postRequest('/uploadAttachment', {
     body: '',
     headers: {

@@ -8,15 +8,13 @@ jest.mock('firebase/firestore/lite', () => ({
 }));
 jest.useFakeTimers();
 
-const getSession = (runtime) => runtime.session.store.getState().session;
-
 it('restores the session after a restart without a connection', async () => {
   const { runtime, account } = await launchTestRuntime({ isSignedIn: false });
   await runtime.session.signIn('google');
 
   const restarted = await launchTestRuntime({ isSignedIn: false, isOnline: false });
 
-  expect(getSession(restarted.runtime).account).toEqual(account);
+  expect(restarted.runtime.session.getSession().account).toEqual(account);
 });
 
 it('ends the Firebase session when the account cannot be created', async () => {
@@ -34,7 +32,7 @@ it('signs out although a sign-out task never finishes', async () => {
 
   await Promise.all([runtime.session.signOut(), jest.advanceTimersByTimeAsync(3_000)]);
 
-  expect(getSession(runtime)).toBeNull();
+  expect(runtime.session.getSession()).toBeNull();
 });
 
 it('keeps a withdrawal that overtook a refresh', async () => {
@@ -47,7 +45,7 @@ it('keeps a withdrawal that overtook a refresh', async () => {
 
   await runtime.session.refreshAccount();
 
-  expect(getSession(runtime).account.consents).toEqual([]);
+  expect(runtime.session.getSession().account.consents).toEqual([]);
 });
 
 it('saves a language that was chosen offline at the next refresh', async () => {

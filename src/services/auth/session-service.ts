@@ -18,6 +18,7 @@ const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 export interface SessionService {
   store: StoreApi<{ session: Session | null }>;
+  getSession: () => Session | null;
   /** Restores the stored session without a network call. */
   loadSession: () => Promise<void>;
   /** Calls `listener` when an account signs in or is restored, and with null when it signs out. */
@@ -90,6 +91,7 @@ export function createSessionService({
 
   return {
     store,
+    getSession: () => store.getState().session,
     updateAccount,
     synchronizeLanguage,
     async loadSession() {

@@ -43,7 +43,7 @@ export function createPurchaseService(core: CoreRuntime): PurchaseService {
   const { store, submitPurchase } = createPurchaseSync(core);
 
   function getAccount(): Account {
-    const account = session.store.getState().session?.account;
+    const account = session.getSession()?.account;
     if (!account) throw new AppError('unauthenticated');
     return account;
   }

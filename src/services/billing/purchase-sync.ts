@@ -45,7 +45,7 @@ export function createPurchaseSync(core: CoreRuntime): PurchaseSync {
   }
 
   function recoverPurchase(): void {
-    if (!session.store.getState().session) return;
+    if (!session.getSession()) return;
     submitOutstandingPurchase().catch((error: unknown) =>
       reportUnexpectedError(crashReporter, error),
     );

@@ -12,7 +12,8 @@ export const RENDER_INTERVAL_MS = 50;
 export interface AnswerRun {
   /** Rejects when the server refuses; the chat's messages are then as they were before. */
   completion: Promise<void>;
-  stop: () => void;
+  /** Ends the answer at once, and resolves when the server has been asked to stop. */
+  stop: () => Promise<void>;
   /** Ends the run without a request or a write, for an account that has signed out. */
   abandon: () => void;
 }
@@ -116,10 +117,10 @@ export function startAnswerRun(
   return {
     completion: runRequest(),
     abandon: endLiveAnswer,
-    stop() {
+    async stop() {
       if (!isLive) return;
       finishAnswer({ ...answer, status: 'stopped' });
-      void cancelAnswer(core, request.requestId);
+      await cancelAnswer(core, request.requestId);
     },
   };
 }

@@ -13,10 +13,12 @@ import {
   type ChatState,
   type ChatStore,
   createEmptyChat,
+  hasTemporaryLiveAnswer,
   INITIAL_TRANSCRIPT_STATE,
   isChatBlank,
   type OpenChat,
 } from './chat-state';
+import { createNextExchange } from './create-next-exchange';
 import { cancelAnswer } from './request-answer';
 import type { HistoryService } from '../history/history-service';
 
@@ -47,7 +49,7 @@ export function createChatEngine(core: CoreRuntime, history: HistoryService): Ch
   let run: AnswerRun | undefined;
 
   function stopAnswer(): void {
-    run?.stop();
+    void run?.stop();
   }
 
   /** Changes the draft of `chat`, which may no longer be the open one. */
@@ -68,8 +70,7 @@ export function createChatEngine(core: CoreRuntime, history: HistoryService): Ch
     const { text, conversationId } = exchange.question;
     try {
       if (text.length > MAX_QUESTION_LENGTH) throw new AppError('question_too_long');
-      if (core.connectivity.getState().isOnline === false)
-        throw new AppError('network_unavailable');
+      if (core.isOffline()) throw new AppError('network_unavailable');
       if (store.getState().liveAnswer) throw new AppError('request_in_progress');
       run = startAnswerRun(core, history, store, exchange, onSaved);
       await run.completion;
@@ -81,20 +82,13 @@ export function createChatEngine(core: CoreRuntime, history: HistoryService): Ch
     }
   }
 
-  function createNextExchange(text: string, attachments: Attachment[]): Exchange {
-    const { conversationId, messages } = store.getState();
-    const fields = {
-      conversationId,
-      requestId: randomUUID(),
-      questionId: randomUUID(),
-      answerId: randomUUID(),
-      text: text.trim(),
-      language: core.settings.getUiLanguage(),
-      attachments,
-    };
-    // The question must follow the last message even if the device's clock is behind the server's.
-    const lastMessageTime = new Date(messages.at(-1)?.createdAt ?? 0).getTime();
-    return createExchange(fields, new Date(Math.max(Date.now(), lastMessageTime + 1)));
+  function sendQuestion(
+    text: string,
+    attachments: Attachment[] = [],
+    listeners?: SendListeners,
+  ): Promise<void> {
+    const question = { text, attachments, language: core.settings.getUiLanguage() };
+    return runExchange(createNextExchange(store.getState(), question), listeners);
   }
 
   function sendDraft(attachments: Attachment[]): Promise<void> {
@@ -102,7 +96,7 @@ export function createChatEngine(core: CoreRuntime, history: HistoryService): Ch
     const removeSentText = (draft: string): string => (draft === chat.draft ? '' : draft);
     // The stored draft remains until the history has the question, in case the app is killed.
     store.setState({ draft: '' });
-    return runExchange(createNextExchange(chat.draft, attachments), {
+    return sendQuestion(chat.draft, attachments, {
       onSaved: () => updateDraft(chat, removeSentText),
       onRefused() {
         updateDraft(chat, (draft) =>
@@ -129,6 +123,9 @@ export function createChatEngine(core: CoreRuntime, history: HistoryService): Ch
     await runExchange(createExchange(fields, new Date(question.createdAt)));
   }
 
+  core.session.addSignOutTask(async () => {
+    if (hasTemporaryLiveAnswer(store.getState())) await run?.stop();
+  });
   core.session.subscribeToUid(() => {
     run?.abandon();
     store.setState({ ...createEmptyChat(), ...INITIAL_TRANSCRIPT_STATE });
@@ -143,7 +140,7 @@ export function createChatEngine(core: CoreRuntime, history: HistoryService): Ch
     store,
     setDraft: (draft) => updateDraft(store.getState(), () => draft),
     sendDraft,
-    sendQuestion: (text, attachments = []) => runExchange(createNextExchange(text, attachments)),
+    sendQuestion,
     retryLastAnswer,
     stopAnswer,
   };

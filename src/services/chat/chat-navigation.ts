@@ -3,7 +3,7 @@ import { getPageCount, type LastChat } from '@/storage/history/history-records';
 import {
   type ChatStore,
   createEmptyChat,
-  getChatPhase,
+  hasTemporaryLiveAnswer,
   INITIAL_TRANSCRIPT_STATE,
   isChatBlank,
   type NewChatOptions,
@@ -41,8 +41,7 @@ export function createChatNavigation(
   }
 
   function showChat(fields: Partial<OpenChat & TranscriptState>): void {
-    const previousChat = store.getState();
-    if (previousChat.isTemporary && getChatPhase(previousChat) !== 'idle') stopAnswer();
+    if (hasTemporaryLiveAnswer(store.getState())) stopAnswer();
     const draft = fields.conversationId ? history.getDraft(fields.conversationId) : '';
     store.setState({ ...createEmptyChat(), ...INITIAL_TRANSCRIPT_STATE, draft, ...fields });
     saveLastChat(store.getState());

@@ -57,11 +57,20 @@ export function isChatBlank({ isTemporary, isLoading, messages, draft }: ChatSta
   return !isTemporary && !isLoading && messages.length === 0 && draft === '';
 }
 
+export function getLastQuestionText({ messages }: OpenChat): string {
+  return messages.at(-2)?.text ?? '';
+}
+
 export type ChatPhase = 'idle' | 'asking' | 'streaming';
 
 export function getChatPhase({ liveAnswer, conversationId }: ChatState): ChatPhase {
   if (liveAnswer?.conversationId !== conversationId) return 'idle';
   return liveAnswer.text === '' ? 'asking' : 'streaming';
+}
+
+/** Such an answer is stored nowhere, so leaving its chat stops it. */
+export function hasTemporaryLiveAnswer(state: ChatState): boolean {
+  return state.isTemporary && getChatPhase(state) !== 'idle';
 }
 
 /** Replaces each of `updates` by ID, or appends it. */

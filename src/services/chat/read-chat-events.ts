@@ -4,6 +4,7 @@ import { type ChatEvent, chatEventSchema, type ChatRequest } from '@contracts/ch
 import { AppError, getErrorCode } from '@contracts/errors';
 
 import type { ApiClient } from '../api/api-client';
+import type { CoreRuntime } from '../core-runtime';
 
 /** Five missed heartbeats. A crashed server sends neither an error nor the end of the stream. */
 export const IDLE_TIMEOUT_MS = 25_000;
@@ -50,10 +51,11 @@ async function readStream(
 
 /** Sends `request` and reads its events until the stream ends. It waits briefly for a held lease. */
 export async function readChatEvents(
-  api: ApiClient,
+  { api, session }: CoreRuntime,
   request: ChatRequest,
   onEvent: (event: ChatEvent) => void,
 ): Promise<void> {
+  const uid = session.getSession()?.uid;
   for (let retryCount = 0; ; retryCount += 1) {
     try {
       return await readStream(api, request, onEvent);
@@ -61,6 +63,8 @@ export async function readChatEvents(
       if (getErrorCode(error) !== 'request_in_progress' || retryCount === MAX_LEASE_RETRY_COUNT)
         throw error;
       await new Promise((resolve) => setTimeout(resolve, LEASE_RETRY_DELAY_MS));
+      // A further attempt would carry the next account's ID token.
+      if (session.getSession()?.uid !== uid) throw error;
     }
   }
 }

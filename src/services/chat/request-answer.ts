@@ -25,12 +25,13 @@ function isRefusal(error: unknown): boolean {
 
 /** Streams the answer to `request` into `pendingAnswer`. It rejects only when the server refuses. */
 export async function requestAnswer(
-  { api, session, services }: CoreRuntime,
+  core: CoreRuntime,
   request: ChatRequest,
   pendingAnswer: Message,
   { onStart, onProgress }: AnswerListeners = {},
 ): Promise<AnswerResult> {
-  const uid = session.store.getState().session?.uid;
+  const { session, services } = core;
+  const uid = session.getSession()?.uid;
   let answer = pendingAnswer;
   let result: AnswerResult | undefined;
 
@@ -41,7 +42,7 @@ export async function requestAnswer(
     } else if (event.type === 'end') {
       const { status, creditsCharged, entitlement, spokenText } = event;
       result = { answer: { ...answer, status, creditsCharged }, spokenText };
-      if (session.store.getState().session?.uid === uid) session.updateAccount({ entitlement });
+      if (session.getSession()?.uid === uid) session.updateAccount({ entitlement });
     } else if (event.type === 'error') {
       result = { answer: { ...answer, status: 'failed' } };
     } else {
@@ -51,7 +52,7 @@ export async function requestAnswer(
   }
 
   try {
-    await readChatEvents(api, request, handleEvent);
+    await readChatEvents(core, request, handleEvent);
   } catch (error) {
     if (isRefusal(error)) throw error;
     reportUnexpectedError(services.crashReporter, error);

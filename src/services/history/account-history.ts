@@ -3,7 +3,7 @@ import { createHistoryRepository } from '@/storage/history/history-repository';
 import type { CoreRuntime } from '../core-runtime';
 import { createDeletionQueue, type DeletionQueue } from './deletion-queue';
 import { createHistoryCache } from './history-cache';
-import { getDamagedConversationIds, pullChanges, type SyncContext } from './pull-changes';
+import { getUnreadableConversationIds, pullChanges, type SyncContext } from './pull-changes';
 import { createSearchIndex, type SearchIndex } from './search-index';
 import { reportUnexpectedError } from '../crash-reports/crash-reporter';
 
@@ -46,9 +46,10 @@ export function createAccountHistory(core: CoreRuntime, uid: string): AccountHis
 
   cache.store.subscribe((state, previousState) => {
     if (state.conversations === previousState.conversations) return;
-    const hasNewDamage =
-      getDamagedConversationIds(state).length > getDamagedConversationIds(previousState).length;
-    if (hasNewDamage) void synchronize();
+    const hasNewUnreadableConversation =
+      getUnreadableConversationIds(state).length >
+      getUnreadableConversationIds(previousState).length;
+    if (hasNewUnreadableConversation) void synchronize();
   });
 
   return {

@@ -27,13 +27,13 @@ export interface HistoryActions {
 }
 
 export function createHistoryActions(
-  { api, connectivity }: CoreRuntime,
+  { api, isOffline }: CoreRuntime,
   getAccount: () => AccountHistory,
 ): HistoryActions {
   async function runAction<Result>(
     action: (account: AccountHistory) => Promise<Result> | Result,
   ): Promise<Result> {
-    if (connectivity.getState().isOnline === false) throw new AppError('network_unavailable');
+    if (isOffline()) throw new AppError('network_unavailable');
     const account = getAccount();
     try {
       return await action(account);

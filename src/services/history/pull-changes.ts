@@ -72,7 +72,7 @@ export async function restoreConversation(
   }));
 }
 
-export function getDamagedConversationIds({
+export function getUnreadableConversationIds({
   conversations,
   corruptConversationIds,
 }: HistoryState): string[] {
@@ -98,7 +98,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     await cache.applyMessages(messages);
   }
 
-  for (const conversationId of getDamagedConversationIds(cache.store.getState())) {
+  for (const conversationId of getUnreadableConversationIds(cache.store.getState())) {
     await restoreConversation(context, conversationId);
   }
   await pullConversations();

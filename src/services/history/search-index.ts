@@ -7,7 +7,7 @@ import { createWordIndex } from './word-index';
 /** Conversations indexed between two renders of the results. */
 const INDEXING_BATCH_SIZE = 50;
 
-export interface MessageLocation {
+interface MessageLocation {
   messageId: string;
   pageIndex: number;
 }

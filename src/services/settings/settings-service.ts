@@ -1,14 +1,15 @@
-import { getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { i18n } from '@/i18n';
-import type { KeyValueStore } from '@/storage/key-value-store';
 import {
   createSettingsRepository,
   DEFAULT_SETTINGS,
   type Settings,
 } from '@/storage/settings-repository';
-import { isUiLanguage, type UiLanguage } from '@contracts/languages';
+import type { UiLanguage } from '@contracts/languages';
+
+import type { CoreRuntime } from '../core-runtime';
+import { getDeviceLanguage } from '../device/device-language';
 
 export interface SettingsService {
   store: StoreApi<Settings>;
@@ -18,16 +19,10 @@ export interface SettingsService {
   getUiLanguage: () => UiLanguage;
 }
 
-function getDeviceLanguage(): UiLanguage {
-  // languageCode is the obsolete "in" for Indonesian on Android; languageTag is always current.
-  return (
-    getLocales()
-      .map(({ languageTag }) => languageTag.replace(/-.*/, ''))
-      .find(isUiLanguage) ?? 'en'
-  );
-}
-
-export function createSettingsService(storage: KeyValueStore): SettingsService {
+export function createSettingsService({
+  services,
+  storage,
+}: Pick<CoreRuntime, 'services' | 'storage'>): SettingsService {
   const repository = createSettingsRepository(storage);
   const store = createStore<Settings>(() => DEFAULT_SETTINGS);
 
@@ -37,6 +32,7 @@ export function createSettingsService(storage: KeyValueStore): SettingsService {
 
   async function applySettings(fields: Partial<Settings>): Promise<void> {
     store.setState(fields);
+    if (fields.theme) services.applyTheme(fields.theme);
     if (i18n.language !== getUiLanguage()) await i18n.changeLanguage(getUiLanguage());
   }
 

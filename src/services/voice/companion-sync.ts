@@ -9,7 +9,7 @@ function getCompanionSettings({
   settings,
   services,
 }: CoreRuntime): CompanionSettings | null {
-  const uid = session.store.getState().session?.uid;
+  const uid = session.getSession()?.uid;
   if (!uid) return null;
   const { voiceId, school } = settings.store.getState();
   return {

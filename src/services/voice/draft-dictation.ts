@@ -23,6 +23,8 @@ export interface DraftDictation {
   resumeDictation: () => Promise<void>;
   /** Appends the transcript to the draft. */
   finishDictation: () => Promise<void>;
+  /** As `finishDictation`, but without awaiting the final result, because the app is being suspended. */
+  interruptDictation: () => Promise<void>;
   discardDictation: () => Promise<void>;
 }
 
@@ -86,6 +88,10 @@ export function createDraftDictation(
       // A pending `resumeDictation` starts another recording as soon as the first has stopped.
       while (recording) await stopRecording();
       appendToDraft();
+    },
+    async interruptDictation() {
+      appendToDraft();
+      await stopRecording();
     },
     async discardDictation() {
       store.setState({ isOpen: false });

@@ -1,12 +1,11 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { ChatRequest } from '@contracts/chat';
-import { createExchange, type Message } from '@contracts/messages';
+import type { Message } from '@contracts/messages';
 import type { SpeechSegment } from '@contracts/speech-text';
 
 import { VoiceError } from './voice-error';
 import { createEmptyChat } from '../chat/chat-state';
 import { createChatRequest } from '../chat/create-chat-request';
+import { createNextExchange } from '../chat/create-next-exchange';
 import { type AnswerResult, cancelAnswer, requestAnswer } from '../chat/request-answer';
 import type { CoreRuntime } from '../core-runtime';
 import type { HistoryService } from '../history/history-service';
@@ -44,18 +43,8 @@ export function createSpokenConversation(
 
   return {
     async requestSpokenAnswer(text, signal) {
-      const exchange = createExchange(
-        {
-          conversationId: chat.conversationId,
-          requestId: randomUUID(),
-          questionId: randomUUID(),
-          answerId: randomUUID(),
-          text,
-          language: core.settings.getUiLanguage(),
-          attachments: [],
-        },
-        new Date(),
-      );
+      const language = core.settings.getUiLanguage();
+      const exchange = createNextExchange(chat, { text, language, attachments: [] });
       const request = { ...createChatRequest(chat, exchange, core.settings), isSpoken: true };
       const { answer, spokenText } = await requestWithRecovery(
         core,
@@ -63,7 +52,7 @@ export function createSpokenConversation(
         exchange.answer,
         signal,
       );
-      history.synchronize();
+      void history.synchronize();
       const isConnectionLost = answer.status === 'stopped' && spokenText === undefined;
       if (isConnectionLost) throw new VoiceError('network_unavailable');
       if (answer.status !== 'done' || !spokenText) throw new VoiceError('answer_failed');

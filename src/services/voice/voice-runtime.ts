@@ -40,7 +40,7 @@ export function createVoiceRuntime(
   AppState.addEventListener('change', (appState) => {
     // Android's permission prompt also counts as the background, before the recording starts.
     if (appState !== 'background' || !transcriber.store.getState().isRecording) return;
-    void dictation.finishDictation();
+    void dictation.interruptDictation();
     carMode.stopTurn();
   });
 
