@@ -17,8 +17,12 @@ async function scrollUpDuringLongAnswer(app: AppDriver, page: Page) {
   await app.sendQuestion(await app.scriptAnswer({ text: LONG_ANSWER, tokenDelayMs: 10 }));
   await page.waitForFunction(() => document.body.textContent.includes('Paragraph 25.'));
   await page.getByTestId('transcript').hover();
-  await page.mouse.wheel(0, -5_000);
-  await expect(app.getButton('Jump to latest')).toBeVisible();
+  // A chunk that arrives within the same frame can offset a single wheel event.
+  await expect(async () => {
+    const isPaused = await app.getButton('Jump to latest').isVisible();
+    await page.mouse.wheel(0, -5_000);
+    expect([isPaused, await readScrollOffset(page)]).toEqual([true, 0]);
+  }).toPass({ intervals: [50] });
   await expect(app.stopButton).toBeHidden();
 }
 
