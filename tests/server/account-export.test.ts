@@ -51,15 +51,6 @@ async function seedMessages({ refs }: TestUser, messageCount: number) {
 }
 
 describe('content', () => {
-  it('has 20,000 messages in order', async () => {
-    const user = await server.createUser();
-    const texts = await seedMessages(user, 20_000);
-
-    const { messages } = await exportAccount(server, user);
-
-    expect(messages.map(({ text }) => text)).toEqual(texts);
-  });
-
   it('has the text of an attachment', async () => {
     const { user } = await askAboutSentinelFile();
 
@@ -186,4 +177,14 @@ describe('file', () => {
 
     expect(await listExportPaths(user)).toEqual([]);
   });
+});
+
+// This runs last, because its documents slow the emulator's later queries.
+it('exports 20,000 messages in order', async () => {
+  const user = await server.createUser();
+  const texts = await seedMessages(user, 20_000);
+
+  const { messages } = await exportAccount(server, user);
+
+  expect(messages.map(({ text }) => text)).toEqual(texts);
 });

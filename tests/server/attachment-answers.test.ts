@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { STOP_ANSWER } from '@contracts/chat';
 import { HOUR_MS } from '@contracts/durations';
@@ -43,6 +43,18 @@ async function prepareStoppedQuestion() {
   return question;
 }
 
+/** Stops the answer before its first text, so that nothing is charged. */
+async function prepareCancelledQuestion() {
+  const question = await prepareQuestion(server, BOOK);
+  const { user, request } = question;
+  server.model.addScript({ question: request.text, latencyMs: 120_000 });
+  const stream = await user.startQuestion(request);
+  await user.callEndpoint(STOP_ANSWER, request);
+  await stream.readToEnd();
+  server.model.addScript({ question: request.text });
+  return question;
+}
+
 async function prepareFailedQuestion() {
   const question = await prepareQuestion(server, BOOK);
   server.model.addScript({ question: question.request.text, httpStatus: 400 });
@@ -69,22 +81,22 @@ describe.each([
   { kind: 'audio', file: readFixture('tone.m4a'), content: 'A lesson on intention' },
   { kind: 'video', file: readFixture('pattern.mp4'), content: 'A lesson on intention' },
 ])('$kind', ({ file, content }) => {
-  it('reaches the model request', async () => {
-    const { sendQuestion } = await prepareQuestion(server, file);
+  let question;
+  let firstPrompt;
+  beforeAll(async () => {
+    question = await prepareQuestion(server, file);
+    await question.sendQuestion();
+    firstPrompt = getLastPrompt(server);
+    await question.sendFollowUp();
+  });
 
-    await sendQuestion();
-
-    expect(getLastPrompt(server)).toContain(content);
+  it('reaches the model request', () => {
+    expect(firstPrompt).toContain(content);
   });
 
   it('is charged once across a question and its follow-up', async () => {
-    const { user, attachment, sendQuestion, sendFollowUp } = await prepareQuestion(server, file);
-
-    await sendQuestion();
-    await sendFollowUp();
-
-    expect(await readAttachmentCharges(user)).toEqual([
-      Math.ceil(attachment.extractedTokens / 100),
+    expect(await readAttachmentCharges(question.user)).toEqual([
+      Math.ceil(question.attachment.extractedTokens / 100),
     ]);
   });
 });
@@ -162,6 +174,7 @@ it('counts an earlier image as input beside a new file', async () => {
 describe.each([
   { status: 'failed', prepare: prepareFailedQuestion },
   { status: 'stopped', prepare: prepareStoppedQuestion },
+  { status: 'cancelled', prepare: prepareCancelledQuestion },
 ])('Retry after a $status answer', ({ prepare }) => {
   it('sends the whole file', async () => {
     const { sendQuestion } = await prepare();
@@ -198,11 +211,7 @@ it('sends the whole file with a new question after a failed answer', async () =>
 });
 
 it('does not charge the next question for a file that was stopped before any text', async () => {
-  const { user, request, sendFollowUp } = await prepareQuestion(server, BOOK);
-  server.model.addScript({ question: request.text, latencyMs: 120_000 });
-  const stream = await user.startQuestion(request);
-  await user.callEndpoint(STOP_ANSWER, request);
-  await stream.readToEnd();
+  const { user, sendFollowUp } = await prepareCancelledQuestion();
 
   await sendFollowUp();
 

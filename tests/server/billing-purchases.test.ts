@@ -100,12 +100,19 @@ describe('a second subscription', () => {
     return { user, first, second: server.store.placeOrder({ ...first, store: 'play_store' }) };
   }
 
-  it('is refused and stays unacknowledged, so that Play refunds it', async () => {
+  it('is refused', async () => {
     const { user, second } = await buyInBothStores();
 
     await expect(submitPurchase(user, second)).rejects.toMatchObject({
       code: 'subscribed_in_other_store',
     });
+  });
+
+  it('stays unacknowledged, so that Play refunds it', async () => {
+    const { user, second } = await buyInBothStores();
+
+    await Promise.allSettled([submitPurchase(user, second)]);
+
     expect(second.isFinished).toBe(false);
   });
 
