@@ -47,9 +47,11 @@ export function createFunctions(
     options: HttpsOptions,
     handleRequest: (request: Request, response: Response) => Promise<void>,
   ): HttpsFunction {
-    return onRequest({ ...commonOptions, ...options }, (request, response) =>
-      handleRequest(request, response).catch((error: unknown) => sendError(response, error)),
-    );
+    return onRequest({ ...commonOptions, ...options }, (request, response) => {
+      // iOS may otherwise write a response to disk, even that of a POST. Public pages override this.
+      response.set('Cache-Control', 'no-store');
+      return handleRequest(request, response).catch((error: unknown) => sendError(response, error));
+    });
   }
 
   function defineSchedule(schedule: string, job: () => Promise<void>): ScheduleFunction {

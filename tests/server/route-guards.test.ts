@@ -27,6 +27,12 @@ const privilegedUser = await server.createUser({
   plan: 'tier3',
 });
 
+it('forbids caching a response', async () => {
+  const { headers } = await privilegedUser.postJson('/handleApiRequest/account/get', {});
+
+  expect(headers.get('Cache-Control')).toBe('no-store');
+});
+
 describe.each(JSON_BODY_PATHS)('%s', (path) => {
   it('refuses a malformed body', async () => {
     await expect(privilegedUser.postJson(path, ['unexpected'])).rejects.toMatchObject({

@@ -40,5 +40,5 @@ export const handleCallback: HttpHandler = async (dependencies, request, respons
     request.method === 'POST' ? request.body : request.query,
   );
   const query = new URLSearchParams(await completeSignIn(dependencies, parameters));
-  response.set('Cache-Control', 'no-store').redirect(303, `${APP_REDIRECT_URI}?${query}`);
+  response.redirect(303, `${APP_REDIRECT_URI}?${query}`);
 };
