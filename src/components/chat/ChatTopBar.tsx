@@ -79,7 +79,7 @@ export function ChatTopBar(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1, paddingStart: SPACING.xs, paddingEnd: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Logo } from '@/components/common/Logo';
+import { useIsNarrowLayout } from '@/components/common/use-is-narrow-layout';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { useQuestionActions } from '@/hooks/chat/use-question-actions';
 import { useHasAllConsents } from '@/hooks/use-session';
@@ -22,11 +23,17 @@ export function StarterQuestions(): ReactNode {
   const { t } = useTranslation();
   const { sendQuestion } = useQuestionActions();
   const mayAsk = useHasAllConsents();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.greeting}>
         <Logo size={60} />
-        <AppText role="heading" variant="display" isCentered style={styles.title}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'title' : 'display'}
+          isCentered
+          style={styles.title}
+        >
           {t('chat.greeting')}
         </AppText>
         <AppText color="onSurfaceVariant" isCentered>

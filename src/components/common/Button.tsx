@@ -10,6 +10,7 @@ import { useAppearance } from '@/hooks/use-appearance';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './use-is-narrow-layout';
 
 type ButtonVariant = 'primary' | 'tonal' | 'outlined' | 'text' | 'danger';
 
@@ -28,6 +29,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Omitted in a narrow layout. */
   icon?: IconName;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -46,6 +48,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useAppearance();
+  const isNarrow = useIsNarrowLayout();
   const { content, background, border } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -62,7 +65,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={18} color={colors[content]} />}
-      {!isLoading && icon && <AppIcon name={icon} size={19} color={content} />}
+      {!isLoading && !isNarrow && icon && <AppIcon name={icon} size={19} color={content} />}
       <AppText
         variant={isCompact ? 'secondary' : 'body'}
         weight="semibold"

@@ -32,7 +32,7 @@ export function EmptyState({ icon, title, message, action, isError }: EmptyState
           </AppText>
         )}
       </View>
-      {action && <Button variant="tonal" isCompact {...action} />}
+      {action && <Button variant="tonal" isCompact style={styles.action} {...action} />}
     </View>
   );
 }
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xxl,
   },
   texts: { width: '100%', maxWidth: MAX_DIALOG_WIDTH, gap: SPACING.xs },
+  action: { minWidth: 120 },
 });

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   headerWithoutButton: { paddingStart: SPACING.xl },
-  title: { flex: 1, paddingVertical: SPACING.xs },
+  title: { flex: 1, paddingVertical: SPACING.xs, paddingEnd: SPACING.xs },
   scrollContent: {
     ...CONTENT_COLUMN,
     flexGrow: 1,

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.block,
   },
   label: { flex: 1 },

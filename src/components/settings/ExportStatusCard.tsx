@@ -76,7 +76,8 @@ function ReadyActions({ job }: { job: ExportJob }): ReactNode {
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {t('export.availability', {
           megabytes: Math.ceil(job.sizeBytes / 100_000) / 10,
-          date: formatDate(job.expiresAt, language, 'LLL'),
+          // The Bengali `LLL` pattern of dayjs has an untranslated "PM".
+          date: formatDate(job.expiresAt, language, 'LL HH:mm'),
         })}
       </AppText>
       <RequestButton label={t('export.prepareAgain')} isSecondary />

@@ -8,11 +8,12 @@ import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen } from '@/components/common/Screen';
 import { LegalDetailsLoader } from '@/components/onboarding/LegalDetailsLoader';
 import { SPACING } from '@/constants/layout';
+import { localizeDigits } from '@/i18n/format';
 import { CONSENT_VERSIONS } from '@contracts/consents';
 import { legalDocumentSchema } from '@contracts/legal';
 
 export function LegalScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const document = legalDocumentSchema.safeParse(useLocalSearchParams().document).data;
   if (!document) return <NotFoundScreen />;
 
@@ -32,7 +33,7 @@ export function LegalScreen(): ReactNode {
         }}
       </LegalDetailsLoader>
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
-        {t('info.version', { version: CONSENT_VERSIONS[document] })}
+        {t('info.version', { version: localizeDigits(CONSENT_VERSIONS[document], i18n.language) })}
       </AppText>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsNarrowLayout } from '@/components/common/use-is-narrow-layout';
 import { MAX_DIALOG_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppearance } from '@/hooks/use-appearance';
@@ -27,6 +28,7 @@ export function CarModeControl({ phase, errorCode, onPress }: CarModeControlProp
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const { width, height } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const { icon, titleKey, hintKey } = PHASE_CONTENTS[phase];
   const isActive = phase !== 'idle';
   const hintColor = isActive ? 'onPrimaryContainer' : 'onSurfaceVariant';
@@ -47,7 +49,7 @@ export function CarModeControl({ phase, errorCode, onPress }: CarModeControlProp
       />
       <View style={styles.texts}>
         <AppText
-          variant="display"
+          variant={isNarrow ? 'title' : 'display'}
           color={isActive ? 'onPrimaryContainer' : 'onSurface'}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           isCentered
@@ -55,6 +57,7 @@ export function CarModeControl({ phase, errorCode, onPress }: CarModeControlProp
           {t(titleKey)}
         </AppText>
         <AppText
+          variant={isNarrow ? 'secondary' : 'body'}
           color={errorCode ? 'error' : hintColor}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           isCentered

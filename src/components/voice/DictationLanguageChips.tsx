@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.pill,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.sheet,
   },
 });

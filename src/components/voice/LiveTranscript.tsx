@@ -6,10 +6,13 @@ import { AppText } from '@/components/common/AppText';
 import { RADII, SPACING } from '@/constants/layout';
 import { useAppearance } from '@/hooks/use-appearance';
 
+/** In dp at a text scale of 1. A fixed height keeps the dialog's buttons still while the text grows. */
+const FRAME_HEIGHT = 112;
+
 /** Not a live region: a screen reader's speech would be dictated too. */
 export function LiveTranscript({ transcript }: { transcript: string }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppearance();
+  const { colors, textScale } = useAppearance();
   const scrollViewRef = useRef<ScrollView>(null);
   return (
     <ScrollView
@@ -19,7 +22,11 @@ export function LiveTranscript({ transcript }: { transcript: string }): ReactNod
       onContentSizeChange={() => transcript && scrollViewRef.current?.scrollToEnd()}
       style={[
         styles.frame,
-        { backgroundColor: colors.background, borderColor: colors.outlineVariant },
+        {
+          height: FRAME_HEIGHT * textScale,
+          backgroundColor: colors.background,
+          borderColor: colors.outlineVariant,
+        },
       ]}
       contentContainerStyle={styles.content}
     >
@@ -28,7 +35,7 @@ export function LiveTranscript({ transcript }: { transcript: string }): ReactNod
           {transcript}
         </AppText>
       ) : (
-        <AppText isCentered color="onSurfaceVariant">
+        <AppText variant="secondary" isCentered color="onSurfaceVariant">
           {t('voice.dictation.hint')}
         </AppText>
       )}
@@ -37,7 +44,6 @@ export function LiveTranscript({ transcript }: { transcript: string }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  // A fixed height keeps the dialog's buttons still while the text grows.
-  frame: { height: 112, flexGrow: 0, borderRadius: RADII.card, borderWidth: 1 },
+  frame: { flexGrow: 0, borderRadius: RADII.card, borderWidth: 1 },
   content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.md },
 });

@@ -31,6 +31,15 @@ test(
 );
 
 test(
+  'welcome-age-required',
+  defineScreen(async ({ app, page, t }) => {
+    await app.openSignedOut();
+    await app.getButton(t('welcome.continueWith', { provider: 'Apple' })).click();
+    await expect(page.getByText(t('welcome.ageRequired'))).toBeVisible();
+  }),
+);
+
+test(
   'consent',
   defineScreen(async ({ app, page }) => {
     await app.openSignedIn({ hasConsented: false });

@@ -21,6 +21,16 @@ for (const [name, plan] of [
 }
 
 test(
+  'attach-camera-denied',
+  defineScreen(async ({ app, page, t }) => {
+    await app.openSignedIn({ plan: 'tier3' });
+    await app.getButton(t('attachments.attach')).click();
+    await page.getByRole('button', { name: t('attachments.cameraDescription') }).click();
+    await expect(page.getByText(t('attachments.cameraDeniedTitle'))).toBeVisible();
+  }),
+);
+
+test(
   'attach-in-progress',
   defineScreen(async ({ app, page, t }) => {
     await app.openSignedIn({ plan: 'tier2' });

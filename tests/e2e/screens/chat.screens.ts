@@ -40,6 +40,17 @@ test(
 );
 
 test(
+  'chat-answer-start',
+  defineScreen(async ({ app, page, t }) => {
+    await app.openSignedIn();
+    await app.askQuestion(t('starters.sabr.question'));
+    await page.getByTestId('transcript').hover();
+    await page.mouse.wheel(0, -5_000);
+    await expect(page.getByTestId('question')).toBeInViewport();
+  }),
+);
+
+test(
   'chat-markdown',
   defineScreen(async ({ app }) => {
     const text = [

@@ -124,6 +124,26 @@ test(
 );
 
 test(
+  'history-move-to-project',
+  defineHistoryScreen({ plan: 'tier3' }, async ({ history, app, page, t }) => {
+    await history.openDrawer();
+    await history.openMenu('The meaning of tawhid');
+    await app.getButton(t('projects.moveChat')).click();
+    await expect(page.getByText(projectName)).toBeInViewport();
+  }),
+);
+
+test(
+  'history-deleted-toast',
+  defineHistoryScreen({}, async ({ history, app, t }) => {
+    await history.openDrawer();
+    await history.openMenu('The meaning of tawhid');
+    await app.getButton(t('common.delete')).click();
+    await expect(app.getButton(t('history.undo'))).toBeVisible();
+  }),
+);
+
+test(
   'chat-temporary-offline',
   defineHistoryScreen({}, async ({ app, page, t }) => {
     await page.getByRole('switch', { name: t('temporaryChat.title') }).click();
@@ -150,7 +170,7 @@ test(
 test(
   'projects-upgrade',
   defineHistoryScreen({ projects: [], path: '/projects' }, async ({ app, t }) => {
-    await expect(app.getButton(t('projects.seePlans'))).toBeVisible();
+    await expect(app.getButton(t('subscription.seePlans'))).toBeVisible();
   }),
 );
 
@@ -159,6 +179,16 @@ test(
   defineHistoryScreen({ plan: 'tier3', path: '/projects' }, async ({ page }) => {
     await expect(page.getByText(projectName)).toBeVisible();
   }),
+);
+
+test(
+  'project-empty',
+  defineHistoryScreen(
+    { chats: [], plan: 'tier3', path: `/projects/${projectId}` },
+    async ({ page, t }) => {
+      await expect(page.getByText(t('projects.noChatsTitle'))).toBeVisible();
+    },
+  ),
 );
 
 test(

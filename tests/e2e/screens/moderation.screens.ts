@@ -79,6 +79,15 @@ test(
 );
 
 test(
+  'feedback-sent',
+  defineScreen(async ({ app, page, t }) => {
+    await openFeedbackForm({ app, page, t });
+    await app.getButton(t('feedback.send')).click();
+    await expect(page.getByText(t('feedback.sentMessage'))).toBeVisible();
+  }),
+);
+
+test(
   'crisis-card',
   defineScreen(async ({ app, page, t }) => {
     await app.openSignedIn();

@@ -105,11 +105,12 @@ const styles = StyleSheet.create({
     minHeight: 44,
     maxHeight: 120,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
+    // Padding scrolls with a long draft, so a margin keeps the text off the card's border.
+    marginTop: SPACING.sm,
+    paddingVertical: SPACING.xs,
     textAlignVertical: 'top',
   },
-  error: { paddingHorizontal: SPACING.lg },
+  error: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
