@@ -7,7 +7,7 @@
  */
 import type { Source } from './sources';
 
-export const NOTICE_TYPES = [
+const NOTICE_TYPES = [
   'verse_corrected',
   'verse_removed',
   'verse_not_verbatim',

@@ -8,7 +8,7 @@ import { resolveCitations } from './resolve-citations';
 import { createQuotationVerifier } from './verify-quotations';
 import type { Corpus } from '../corpus/corpus';
 
-export interface AnswerProcessor {
+interface AnswerProcessor {
   pushText: (text: string) => ContentEvent[];
   /** Ends the input, also after a Stop or a failure. */
   flush: () => ContentEvent[];

@@ -1,7 +1,7 @@
 import { findTagIds, formatSourceTag, replaceTags } from '@contracts/answer-tags';
 
 /** Lays out the answer: every block is an unindented paragraph, and no markup is left around it. */
-export interface AnswerWriter {
+interface AnswerWriter {
   /** The tags of a line that has no words become blocks. `text` holds only whole tags. */
   writeText: (text: string) => void;
   /** Interrupts the current line. */

@@ -4,7 +4,7 @@ import { createQuotationScanner } from './quotation-scanner';
 import type { Corpus } from '../corpus/corpus';
 import { expandVerseId, getVerseId } from '../corpus/verse-range';
 
-export interface QuotationSpan {
+interface QuotationSpan {
   /** UTF-16 offsets of the wording, without its delimiters. */
   start: number;
   end: number;

@@ -23,10 +23,10 @@ export interface QuotationCandidate {
   isAlreadySent: boolean;
 }
 
-export type ScannedSegment = string | QuotationCandidate;
+type ScannedSegment = string | QuotationCandidate;
 
 /** Returns the segments that `chunk` completes. The texts of all segments add up to the input. */
-export type ScanChunk = (chunk: string, isFinal: boolean) => ScannedSegment[];
+type ScanChunk = (chunk: string, isFinal: boolean) => ScannedSegment[];
 
 export function createQuotationScanner(language: string): ScanChunk {
   const pattern =

@@ -5,7 +5,7 @@ import type { VerseRange } from '../corpus/verse-range';
 import { findVerseReferences } from '../retrieval/verse-references';
 
 /** What the surrounding text says about a quotation. */
-export interface Attribution {
+interface Attribution {
   /** What the text is presented as; null if it is not presented as scripture. */
   kind: QuotationKind | null;
   citedRange?: VerseRange;

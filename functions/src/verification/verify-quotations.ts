@@ -8,7 +8,7 @@ import { readTypedReference } from './read-attribution';
 import type { Corpus } from '../corpus/corpus';
 
 /** Takes the next chunk of text with resolved citations, and returns the answer text that is now final. */
-export type VerifyQuotations = (chunk: string, isFinal: boolean) => string;
+type VerifyQuotations = (chunk: string, isFinal: boolean) => string;
 
 function getReferenceNotices(text: string): string[] {
   return hasInvalidReference(text) ? [formatNoticeTag('reference_invalid')] : [];

@@ -6,7 +6,7 @@ import { findExactRange, type Word } from './words';
 import type { Corpus } from '../../corpus/corpus';
 
 /** The Arabic of a hadith or a supplication. */
-export interface Narration {
+interface Narration {
   sourceId: string;
   /** Normalized, without honorifics. */
   words: string[];

@@ -37,7 +37,7 @@ const AVERAGE_WEIGHT = 6;
 const getVerseIndex = memoizeByObject((corpus: Corpus) => {
   const verses = corpus.listVerses();
   const documents = verses.map(({ plainArabic }) => getNormalizedWords(plainArabic));
-  return { verses, ...createWordIndex(documents) };
+  return { verses, documents, ...createWordIndex(documents) };
 });
 
 const getVerseWords = memoizeByObject((verse: Verse): VerseWord[] =>
@@ -97,12 +97,15 @@ export function matchVerses(
   words: Word[],
   { candidateCount, citedRange }: VerseSearch,
 ): VerseMatch | null {
-  const { verses, findDocuments, getWeight } = getVerseIndex(corpus);
-  const citedIndexes = citedRange ? getVerseIndexes(citedRange).slice(0, 1) : [];
-  const foundIndexes = findDocuments(
-    words.map(({ normalized }) => normalized),
-    candidateCount,
-  );
+  const { verses, documents, findDocuments, getWeight } = getVerseIndex(corpus);
+  const normalizedWords = words.map(({ normalized }) => normalized);
+  const foundIndexes = findDocuments(normalizedWords, candidateCount);
+  const citedIndexes = (citedRange ? getVerseIndexes(citedRange) : [])
+    .slice(0, 1)
+    // Models often cite an unrelated verse.
+    .filter((index) =>
+      normalizedWords.slice(0, 2).some((word) => documents[index]?.includes(word)),
+    );
 
   let closestMatch: VerseMatch | null = null;
   for (const verseIndex of new Set([...citedIndexes, ...foundIndexes])) {
