@@ -42,7 +42,7 @@ test('acceptance 7: a verse has the Mushaf font, vowel marks and a translation b
   const { arabic, translation } = await showVerse(app, '2:153');
 
   await expect(arabic).toHaveCSS('font-family', /AmiriQuran/);
-  await expect(arabic).toContainText(/([\u064B-\u0652].*){30}/);
+  await expect(arabic).toContainText(/([\u064B-\u0652][^\u064B-\u0652]*){30}/);
   await expect(translation).toContainText('patience and prayer');
   expect((await translation.boundingBox()).y).toBeGreaterThan((await arabic.boundingBox()).y);
 });
