@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, type Ref, use } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import {
@@ -63,6 +63,8 @@ export function AppText({
     variant,
   );
   const textStyle = createTextStyle(typeface, variant, textScale, direction, weight);
+  const { padding, paddingHorizontal } = StyleSheet.flatten([style]);
+  const hasPadding = Boolean(padding ?? paddingHorizontal);
 
   return (
     <TypefaceContext value={typeface}>
@@ -70,7 +72,7 @@ export function AppText({
         {...textProps}
         style={[
           textStyle,
-          createOverhangStyle(typeface, textStyle.fontSize),
+          !hasPadding && createOverhangStyle(typeface, textStyle.fontSize),
           { color: colors[color] },
           isCentered && { textAlign: 'center' },
           isAlignedWithUi && createUiAlignmentStyle(direction, uiDirection),

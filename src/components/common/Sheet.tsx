@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,7 @@ export function Sheet({ isOpen, footer, children, ...headerProps }: SheetProps):
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const [titleRef, focusTitle] = useScreenReaderFocus();
   const inputScrollProps = useFocusedInputScroll();
   useBackHandler(isOpen, onClose);
@@ -66,20 +67,22 @@ export function Sheet({ isOpen, footer, children, ...headerProps }: SheetProps):
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       footerComponent={
-        footer ? (props) => <SheetFooter {...props}>{footer}</SheetFooter> : undefined
+        footer
+          ? (props) => (
+              <SheetFooter {...props} onChangeHeight={setFooterHeight}>
+                {footer}
+              </SheetFooter>
+            )
+          : undefined
       }
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
-      <BottomSheetScrollView
-        {...inputScrollProps}
-        enableFooterMarginAdjustment={Boolean(footer)}
-        keyboardShouldPersistTaps="handled"
-      >
+      <BottomSheetScrollView {...inputScrollProps} keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: footer ? 0 : bottom + SPACING.lg }]}
+          style={[styles.content, { paddingBottom: footer ? footerHeight : bottom + SPACING.lg }]}
         >
           <SheetHeader titleRef={titleRef} {...headerProps} />
           <InsideSheetContext value>{children}</InsideSheetContext>

@@ -13,6 +13,8 @@ export interface SheetHeaderProps {
   titleRef: Ref<Text>;
   /** The title is content, not a UI string. */
   isContentTitle?: boolean;
+  /** The title's language, where known. It implies `isContentTitle`. */
+  titleLanguage?: string;
   subtitle?: string;
   headerActions?: ReactNode;
   onClose: () => void;
@@ -22,6 +24,7 @@ export function SheetHeader({
   title,
   titleRef,
   isContentTitle,
+  titleLanguage,
   subtitle,
   headerActions,
   onClose,
@@ -37,6 +40,7 @@ export function SheetHeader({
           role="heading"
           variant={isNarrow ? 'subheading' : 'title'}
           isContent={isContentTitle}
+          language={titleLanguage}
           isAlignedWithUi
         >
           {title}

@@ -39,15 +39,23 @@ export function SheetHandle(): ReactNode {
   return <View style={[styles.handle, { backgroundColor: useAppearance().colors.outline }]} />;
 }
 
+interface SheetFooterProps extends PropsWithChildren<BottomSheetFooterProps> {
+  onChangeHeight: (height: number) => void;
+}
+
 export function SheetFooter({
+  onChangeHeight,
   children,
   ...footerProps
-}: PropsWithChildren<BottomSheetFooterProps>): ReactNode {
+}: SheetFooterProps): ReactNode {
   const { colors } = useAppearance();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
   return (
     <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, { paddingBottom, backgroundColor: colors.surface }]}>
+      <View
+        onLayout={({ nativeEvent }) => onChangeHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom, backgroundColor: colors.surface }]}
+      >
         {children}
       </View>
     </BottomSheetFooter>
