@@ -25,12 +25,17 @@ const MIN_NEAR_MISS_EVIDENCE = 3.6;
 const SHARE_FACTOR = 3;
 
 const PERSIAN_OR_URDU_LETTER_PATTERN = /[پچژگٹڈڑںے]/;
+/** Persian and Urdu write these forms of yeh, kaf and heh in nearly every sentence. */
+const PERSIAN_LETTER_FORM_PATTERN = /[یکہھ]/;
+const ARABIC_ARTICLE_PATTERN = /(?:^| )[وب]?ال(?!له)/;
 const REFERENCE_START_PATTERN = /^(?:سورة|السورة|الآية|رواه|أخرجه|متفق|صحيح) /;
 
 /** In a Persian or Urdu answer, text without vowel marks may be a translation, which is not checked. */
 function isCertainlyArabic(wording: string, words: Word[], language: string): boolean {
   const isVowelled = (wording.match(VOWEL_MARK_PATTERN)?.length ?? 0) >= words.length;
-  return isVowelled || !['fa', 'ur'].includes(language);
+  const hasArabicSpelling =
+    ARABIC_ARTICLE_PATTERN.test(wording) && !PERSIAN_LETTER_FORM_PATTERN.test(wording);
+  return isVowelled || hasArabicSpelling || !['fa', 'ur'].includes(language);
 }
 
 /** A reference may stand in the same brackets as a quotation. */

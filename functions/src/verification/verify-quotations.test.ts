@@ -173,6 +173,15 @@ it.each([
   expect(processAnswer(text, language).text).toBe(text);
 });
 
+it.each(['fa', 'ur'])(
+  'marks an unknown, unvowelled Arabic hadith in an answer in %s',
+  (language) => {
+    const { text } = processAnswer('قال النبي ﷺ: «اطلبوا العلم ولو بالصين»', language);
+
+    expect(text).toContain('[[notice:hadith_not_found]]');
+  },
+);
+
 describe('buffering', () => {
   it.each([
     ['en', 'Sabr means "steadfast'],
