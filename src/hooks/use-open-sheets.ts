@@ -14,3 +14,7 @@ export function useRegisterSheet(isOpen: boolean): void {
 export function useIsAnySheetOpen(): boolean {
   return useOpenSheetCount((count) => count > 0);
 }
+
+export function isAnySheetOpen(): boolean {
+  return useOpenSheetCount.getState() > 0;
+}

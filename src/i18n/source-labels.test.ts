@@ -23,6 +23,14 @@ it.each([
   expect(formatSourceReference({ ...VERSE, surahName: 'الإخلاص' }, language)).toBe(expected);
 });
 
+it.each([
+  ['ar', 'البخاري 6018, مسلم 47', 'البخاري ٦٠١٨، مسلم ٤٧'],
+  ['bn', 'বুখারি 6018, মুসলিম 47', 'বুখারি ৬০১৮, মুসলিম ৪৭'],
+  ['fa', 'Bukhari 6018, Muslim 47', 'Bukhari 6018, Muslim 47'],
+])('in %s, titles the hadith %s as %s', (language, reference, expected) => {
+  expect(formatSourceTitle({ kind: 'hadith', reference }, language)).toBe(expected);
+});
+
 it('copies the Arabic, the translation without footnote marks, the reference and the translator', () => {
   const source = buildQuranSource({ translation: { text: 'He is One[1].', language: 'en' } });
 

@@ -7,6 +7,7 @@ import {
   stripFootnoteMarks,
 } from '@contracts/source-references';
 import type { FiqhSource, HadithSource, QuranSource, Source } from '@contracts/sources';
+import { getDominantScript } from '@contracts/text-direction';
 
 import { localizeDigits } from './format';
 import { i18n } from './index';
@@ -45,9 +46,18 @@ function formatVerseLabels(
   };
 }
 
+/** The corpus writes every reference with Latin digits and commas, whatever its script. */
+function formatHadithReference({ reference }: HadithSource, language: string): string {
+  const script = getDominantScript(reference);
+  if (script === 'latin') return reference;
+  const text = script === 'arabic' ? reference.replace(/,/g, '،') : reference;
+  return localizeDigits(text, getLabelLanguage(language));
+}
+
 /** Returns the title of a source block, such as "Al-Baqarah 2:153". */
 export function formatSourceTitle(source: Source, language: string): string {
   if (source.kind === 'quran') return formatVerseLabels(source, language).title;
+  if (source.kind === 'hadith') return formatHadithReference(source, language);
   if (source.kind === 'file' && source.pageNumber !== null) {
     const page = i18n.t('sources.page', { lng: language, pageNumber: source.pageNumber });
     return joinLabels([source.fileName, page], language);

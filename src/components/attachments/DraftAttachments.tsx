@@ -1,12 +1,13 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ErrorText } from '@/components/common/ErrorText';
 import { SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAttachmentDrafts } from '@/hooks/attachments/use-attachment-drafts';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { DraftChip } from './DraftChip';
 
@@ -15,9 +16,7 @@ function TotalCost({ credits }: { credits: number }): ReactNode {
   const message = t('attachments.totalCost', {
     credits: t('common.creditCount', { count: credits }),
   });
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
       {message}

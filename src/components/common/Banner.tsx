@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppearance } from '@/hooks/use-appearance';
 import { getLanguageDirection } from '@contracts/languages';
 
@@ -14,6 +15,8 @@ interface BannerProps {
   icon: IconName;
   message: string;
   tone?: Tone;
+  /** Screen readers speak the message when it appears. */
+  isAnnounced?: boolean;
   maxFontSizeMultiplier?: number;
   /** The message's language, if it may differ from the UI's. */
   language?: string;
@@ -23,17 +26,19 @@ export function Banner({
   icon,
   message,
   tone = 'neutral',
+  isAnnounced,
   language,
   maxFontSizeMultiplier,
 }: BannerProps): ReactNode {
   const { colors } = useAppearance();
   const { content, background } = TONE_COLORS[tone];
   const direction = language ? getLanguageDirection(language) : undefined;
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <View
       accessible
       role="status"
-      aria-live="polite"
+      aria-live={isAnnounced ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor: colors[background], direction }]}
     >
       <AppIcon name={icon} size={18} color={content} />

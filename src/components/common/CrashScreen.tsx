@@ -1,20 +1,14 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 
-import { useRuntime } from '@/hooks/use-runtime';
-
-import { ErrorState } from './EmptyState';
+import { CrashState } from './CrashBoundary';
 import { ScreenFrame } from './ScreenFrame';
 
-/** The error boundary's fallback. Chats and drafts live outside React, so a retry keeps them. */
+/** The router's error fallback. Chats and drafts live outside React, so a retry keeps them. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  const { crashReporter } = useRuntime().services;
-  useEffect(() => {
-    crashReporter.reportError(error);
-  }, [crashReporter, error]);
   return (
     <ScreenFrame>
-      <ErrorState error={error} onRetry={retry} />
+      <CrashState error={error} onRetry={retry} />
     </ScreenFrame>
   );
 }

@@ -9,5 +9,5 @@ import { Banner } from './Banner';
 export function OfflineNotice(): ReactNode {
   const { t } = useTranslation();
   if (!useIsOffline()) return null;
-  return <Banner icon="cloud-off-outline" message={t('errors.network_unavailable')} />;
+  return <Banner isAnnounced icon="cloud-off-outline" message={t('errors.network_unavailable')} />;
 }

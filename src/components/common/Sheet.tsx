@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { useBackHandler } from '@/hooks/use-back-handler';
+import { useFocusReturn } from '@/hooks/use-focus-return';
 import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useRegisterSheet } from '@/hooks/use-open-sheets';
 import { useScreenReaderFocus } from '@/hooks/use-screen-reader-focus';
 
+import { CrashBoundary } from './CrashBoundary';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetBackdrop, SheetBackground, SheetFooter, SheetHandle } from './SheetParts';
 
@@ -31,6 +33,7 @@ export function Sheet({ isOpen, footer, children, ...headerProps }: SheetProps):
   const isPresentedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const [titleRef, focusTitle] = useScreenReaderFocus();
+  const returnFocus = useFocusReturn(isOpen);
   const inputScrollProps = useFocusedInputScroll();
   useBackHandler(isOpen, onClose);
   useRegisterSheet(isOpen);
@@ -45,6 +48,7 @@ export function Sheet({ isOpen, footer, children, ...headerProps }: SheetProps):
   }, [isOpen]);
 
   function handleDismiss(): void {
+    returnFocus();
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
     onClose();
@@ -85,7 +89,9 @@ export function Sheet({ isOpen, footer, children, ...headerProps }: SheetProps):
           style={[styles.content, { paddingBottom: footer ? footerHeight : bottom + SPACING.lg }]}
         >
           <SheetHeader titleRef={titleRef} {...headerProps} />
-          <InsideSheetContext value>{children}</InsideSheetContext>
+          <InsideSheetContext value>
+            <CrashBoundary>{children}</CrashBoundary>
+          </InsideSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

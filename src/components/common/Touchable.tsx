@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -10,6 +11,7 @@ import {
 
 import { DISABLED_OPACITY } from '@/constants/layout';
 import { useAppearance } from '@/hooks/use-appearance';
+import { recordPressedControl } from '@/hooks/use-focus-return';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -21,13 +23,23 @@ export function Touchable({
   style,
   children,
   disabled,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const { colors } = useAppearance();
+  const controlRef = useRef<View>(null);
+
+  function handlePress(event: GestureResponderEvent): void {
+    recordPressedControl(controlRef.current);
+    onPress?.(event);
+  }
+
   return (
     <Pressable
+      ref={controlRef}
       role="button"
       disabled={disabled}
+      onPress={handlePress}
       style={[styles.clipped, style, disabled && styles.disabled]}
       {...pressableProps}
     >

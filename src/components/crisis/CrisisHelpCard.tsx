@@ -1,14 +1,7 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Divider } from 'react-native-paper';
 
@@ -20,6 +13,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SPACING } from '@/constants/layout';
 import { useHasCrisisMessage } from '@/hooks/crisis/use-has-crisis-message';
 import { useHelpNumbers } from '@/hooks/crisis/use-help-numbers';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppearance } from '@/hooks/use-appearance';
 
 import { PhoneRow } from './PhoneRow';
@@ -86,10 +80,7 @@ function CollapsibleCard(): ReactNode {
   const { t } = useTranslation();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(t('help.cardMessage'));
-  }, [t]);
+  useAnnouncement(t('help.cardMessage'));
 
   if (isCollapsed || isKeyboardVisible) {
     return (

@@ -33,7 +33,12 @@ export function ChatNotices(): ReactNode {
     .filter(({ isShown }) => isShown)
     .map(({ icon, message }) => (
       <View key={icon} style={styles.notice}>
-        <Banner icon={icon} message={message} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
+        <Banner
+          isAnnounced
+          icon={icon}
+          message={message}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        />
       </View>
     ));
 }

@@ -9,7 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ErrorText } from '@/components/common/ErrorText';
-import { IconTile } from '@/components/common/IconTile';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
 import { SPACING } from '@/constants/layout';
@@ -114,10 +114,8 @@ export function CheckQuoteScreen(): ReactNode {
   );
   return (
     <Screen title={t('library.checkQuoteTitle')} footer={footer}>
-      <View style={styles.introduction}>
-        <IconTile icon="text-search" isLarge />
-        <AppText style={styles.introductionText}>{t('checkQuote.introduction')}</AppText>
-      </View>
+      <OfflineNotice />
+      <AppText color="onSurfaceVariant">{t('checkQuote.introduction')}</AppText>
       <QuoteField control={control} />
       <Banner icon="shield-check-outline" message={t('checkQuote.privacy')} />
     </Screen>
@@ -125,8 +123,6 @@ export function CheckQuoteScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  introductionText: { flex: 1 },
   field: { gap: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },

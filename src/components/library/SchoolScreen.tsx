@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
@@ -22,19 +21,17 @@ export function SchoolScreen(): ReactNode {
   return (
     <Screen title={t('library.schoolTitle')}>
       <AppText color="onSurfaceVariant">{t('library.schoolIntroduction')}</AppText>
-      <View role="radiogroup" aria-label={t('library.schoolTitle')}>
-        <Section>
-          {SCHOOL_OPTIONS.map(({ school, key }) => (
-            <RadioRow
-              key={key}
-              title={t(`schools.${key}`)}
-              description={t(`library.schoolDescriptions.${key}`)}
-              isSelected={school === selectedSchool}
-              onPress={() => updateSettings({ school })}
-            />
-          ))}
-        </Section>
-      </View>
+      <Section radioGroupLabel={t('library.schoolTitle')}>
+        {SCHOOL_OPTIONS.map(({ school, key }) => (
+          <RadioRow
+            key={key}
+            title={t(`schools.${key}`)}
+            description={t(`library.schoolDescriptions.${key}`)}
+            isSelected={school === selectedSchool}
+            onPress={() => updateSettings({ school })}
+          />
+        ))}
+      </Section>
       <Banner icon="cellphone-lock" message={t('library.schoolPrivacy')} />
     </Screen>
   );

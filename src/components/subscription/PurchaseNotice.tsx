@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
-import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import type { PurchaseFlow } from '@/hooks/billing/use-purchase';
@@ -36,9 +35,5 @@ function getNotice(
 export function PurchaseNotice({ purchase }: { purchase: PurchaseFlow }): ReactNode {
   const { t } = useTranslation();
   const notice = getNotice(t, purchase, useIsOffline());
-  const message = notice?.message;
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  return notice && <Banner {...notice} />;
+  return notice && <Banner isAnnounced {...notice} />;
 }

@@ -20,7 +20,7 @@ export function CitationLink({ source, language }: CitationLinkProps): ReactNode
       color="primary"
       onPress={() => openSourceSheet(source, language)}
     >
-      {isolateDirection(`(${reference})`)}
+      {`(${isolateDirection(reference)})`}
     </TextSpan>
   );
 }

@@ -47,7 +47,7 @@ function SelectedSourceSheet({ selection }: { selection: SourceSelection }): Rea
       isOpen={isOpen}
       onClose={closeSourceSheet}
       title={title}
-      isContentTitle
+      titleLanguage={language}
       subtitle={subtitle}
       headerActions={source.kind !== 'file' && <ActionButton action={copyAction} />}
       footer={<Button label={askLabel} onPress={askAboutSource} />}
