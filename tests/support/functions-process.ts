@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { openSync } from 'node:fs';
 
 import type { ChatTimeouts } from '@functions/chat/chat-limits';
 
@@ -20,7 +21,7 @@ export async function startFunctionsProcess(
   const options = { projectId, fakeServicesUrl, corpusPath: dependencies.corpusPath, chatTimeouts };
   const child = fork(`${BUNDLE_DIRECTORY}/functions-process-entry.mjs`, [JSON.stringify(options)], {
     execArgv: [],
-    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    stdio: ['ignore', 'ignore', openSync(`${BUNDLE_DIRECTORY}/errors.log`, 'a'), 'ipc'],
   });
   const [functionsBaseUrl] = await once(child, 'message');
   return {

@@ -1,9 +1,8 @@
-import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
 import type { ChatRequest } from '@contracts/chat';
 import { type Conversation, createConversation } from '@contracts/conversations';
 import { getTimestampAfter } from '@contracts/durations';
-import { AppError } from '@contracts/errors';
 import { createExchange, type Exchange } from '@contracts/messages';
 
 import { createRequestRecord } from './cancellation';
@@ -11,6 +10,7 @@ import type { ChatAttachments } from './chat-attachments';
 import { CHAT_RATE_LIMIT } from './chat-limits';
 import type { Lease } from './lease';
 import type { ChatState } from './read-chat-state';
+import { rethrowWriteError } from './write-conflict';
 import { addUpdateTime } from '../firestore/update-time';
 import type { UserContext } from '../http/authenticate';
 import { advanceRateWindow } from '../http/rate-limit';
@@ -22,13 +22,6 @@ export interface AdmittedRequest extends Exchange {
   conversation: Conversation | null;
   attachments: ChatAttachments | null;
 }
-
-const CONFLICT_STATUSES: unknown[] = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-];
 
 /** A retry keeps its time. A new question follows the last message even if instance clocks differ. */
 function getQuestionTime({ question, conversation }: ChatState, now: Date): Date {
@@ -108,12 +101,6 @@ export async function admitRequest(
   batch.create(refs.requests.doc(request.requestId), createRequestRecord(now));
   if (conversation) writeExchange(batch, context, state, conversation, exchange);
   attachments?.markSent(batch);
-  try {
-    await batch.commit();
-  } catch (error) {
-    const isConflict =
-      error instanceof Error && 'code' in error && CONFLICT_STATUSES.includes(error.code);
-    throw isConflict ? new AppError('request_in_progress') : error;
-  }
+  await batch.commit().catch(rethrowWriteError);
   return { ...exchange, request, conversation, attachments };
 }

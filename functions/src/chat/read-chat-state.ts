@@ -9,6 +9,7 @@ import { AppError } from '@contracts/errors';
 import { type Message, messageSchema } from '@contracts/messages';
 
 import { type Lease, leaseSchema, releaseExpiredLease } from './lease';
+import { rethrowWriteError } from './write-conflict';
 import { readConsents } from '../accounts/consents';
 import { readEntitlement } from '../accounts/read-account';
 import { readDocuments } from '../firestore/read-documents';
@@ -68,6 +69,9 @@ export async function readChatState(
   const state = await readStoredState(context, request);
   const now = context.getCurrentTime();
   if (!isExpired(state.lease, now) && !isRenewalDue(state.entitlement, now)) return state;
-  await Promise.all([releaseExpiredLease(context), readEntitlement(context)]);
+  // An instance that crashed within a transaction holds its locks until Firestore times them out.
+  await Promise.all([releaseExpiredLease(context), readEntitlement(context)]).catch(
+    rethrowWriteError,
+  );
   return readStoredState(context, request);
 }
