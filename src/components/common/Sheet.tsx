@@ -86,7 +86,7 @@ export function Sheet({ isOpen, footer, children, ...headerProps }: SheetProps):
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: footer ? footerHeight : bottom + SPACING.lg }]}
+          style={[styles.content, { paddingBottom: (footer ? footerHeight : bottom) + SPACING.lg }]}
         >
           <SheetHeader titleRef={titleRef} {...headerProps} />
           <InsideSheetContext value>

@@ -54,7 +54,10 @@ export function SheetFooter({
     <BottomSheetFooter {...footerProps}>
       <View
         onLayout={({ nativeEvent }) => onChangeHeight(nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom, backgroundColor: colors.surface }]}
+        style={[
+          styles.footer,
+          { paddingBottom, backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
       >
         {children}
       </View>
@@ -76,5 +79,9 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     opacity: 0.5,
   },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

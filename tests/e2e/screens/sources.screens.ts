@@ -56,7 +56,8 @@ test(
 test(
   'source-sheet-verse',
   defineScreen(async ({ app, page, t }) => {
-    await showAnswer(app, '[[quran:2:153]]', t('sources.questions.general', { topic: '2:153' }));
+    await app.openSignedIn();
+    await app.askQuestion(t('starters.sabr.question'));
     await openSheet(page, 'quran');
   }),
 );
