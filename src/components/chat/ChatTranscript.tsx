@@ -63,12 +63,10 @@ export function ChatTranscript({ messages, focusedMessageId }: ChatTranscriptPro
         <IconButton
           icon="arrow-down"
           label={t('chat.jumpToLatest')}
-          background="surface"
+          color="onPrimaryContainer"
+          background="primaryContainer"
           onPress={jumpToLatest}
-          style={[
-            styles.jumpButton,
-            { borderColor: colors.outlineVariant, boxShadow: `0 2px 8px ${colors.shadow}` },
-          ]}
+          style={[styles.jumpButton, { boxShadow: `0 2px 8px ${colors.shadow}` }]}
         />
       )}
     </View>
@@ -86,5 +84,5 @@ const styles = StyleSheet.create({
     width: 3,
     borderRadius: RADII.pill,
   },
-  jumpButton: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center', borderWidth: 1 },
+  jumpButton: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },
 });

@@ -106,8 +106,9 @@ const styles = StyleSheet.create({
     maxHeight: 120,
     paddingHorizontal: SPACING.lg,
     // Padding scrolls with a long draft, so a margin keeps the text off the card's border.
-    marginTop: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    marginTop: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
     textAlignVertical: 'top',
   },
   error: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
