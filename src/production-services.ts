@@ -6,6 +6,7 @@ import type { AppServices } from '@/services/app-services';
 import { deviceFilePicker } from '@/services/attachments/device-file-picker';
 import { createBrowserIdentity } from '@/services/auth/browser-identity';
 import { createFirebaseAuthService, initializePersistentAuth } from '@/services/auth/firebase-auth';
+import { saveUiLanguage } from '@/services/auth/save-ui-language';
 import { createStoreBilling } from '@/services/billing/store-billing';
 import { startBugsnag } from '@/services/crash-reports/bugsnag';
 import { applyNativeTheme } from '@/services/device/color-scheme';
@@ -36,7 +37,6 @@ export function createProductionServices(): AppServices {
     functionsBaseUrl,
     fetch,
     auth: createFirebaseAuthService(firebaseAuth),
-    firestore,
     remoteHistory: createFirestoreHistory(firestore),
     identity: createBrowserIdentity(),
     billing: createStoreBilling(),
@@ -45,6 +45,7 @@ export function createProductionServices(): AppServices {
     filePicker: deviceFilePicker,
     fileSharing: deviceFileSharing,
     voice: createNativeVoiceServices(firebaseAuth),
+    saveUiLanguage: (uid, uiLanguage) => saveUiLanguage(firestore, uid, uiLanguage),
     shareText: shareNativeText,
     applyDirection: applyNativeDirection,
     applyTheme: applyNativeTheme,

@@ -5,6 +5,7 @@ import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite'
 
 import type { AppServices } from '@/services/app-services';
 import { createFirebaseAuthService, initializePersistentAuth } from '@/services/auth/firebase-auth';
+import { saveUiLanguage } from '@/services/auth/save-ui-language';
 import { applyNativeTheme } from '@/services/device/color-scheme';
 import { createNetInfoMonitor } from '@/services/device/connectivity';
 import { applyNativeDirection } from '@/services/device/layout-direction';
@@ -36,7 +37,6 @@ export function createDevelopmentServices(): AppServices {
     functionsBaseUrl: getFunctionsBaseUrl(DEVELOPMENT_HOST),
     fetch,
     auth: createFirebaseAuthService(firebaseAuth),
-    firestore,
     remoteHistory: createFirestoreHistory(firestore),
     identity: developmentIdentity,
     billing: createFakeBilling(),
@@ -45,6 +45,7 @@ export function createDevelopmentServices(): AppServices {
     filePicker: developmentFilePicker,
     fileSharing: developmentFileSharing,
     voice: createDevelopmentVoiceServices(),
+    saveUiLanguage: (uid, uiLanguage) => saveUiLanguage(firestore, uid, uiLanguage),
     shareText: IS_BROWSER ? shareBrowserText : shareNativeText,
     // In a browser, BrowserFrame applies the direction and the theme.
     applyDirection: IS_BROWSER ? () => Promise.resolve() : applyNativeDirection,

@@ -1,10 +1,8 @@
 import { inspect } from 'node:util';
 
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { runBackgroundJob } from './run-background-job';
-
-vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
 
 it("rejects without the text of the job's error", async () => {
   const result = runBackgroundJob('Export', () => Promise.reject(new Error('SENTINEL')));

@@ -1,8 +1,7 @@
-import type { Firestore } from 'firebase/firestore/lite';
 import type { HostInstance } from 'react-native';
 
 import type { Settings } from '@/storage/settings-repository';
-import type { Direction } from '@contracts/languages';
+import type { Direction, UiLanguage } from '@contracts/languages';
 
 import type { Fetch } from './api/api-client';
 import type { FilePicker } from './attachments/file-picker';
@@ -20,7 +19,6 @@ export interface AppServices {
   functionsBaseUrl: string;
   fetch: Fetch;
   auth: AuthService;
-  firestore: Firestore;
   remoteHistory: RemoteHistory;
   identity: IdentityService;
   billing: BillingService;
@@ -29,6 +27,7 @@ export interface AppServices {
   filePicker: FilePicker;
   fileSharing: FileSharing;
   voice: VoiceServices;
+  saveUiLanguage: (uid: string, uiLanguage: UiLanguage) => Promise<void>;
   shareText: (text: string) => Promise<void>;
   applyDirection: (direction: Direction) => Promise<void>;
   applyTheme: (theme: Settings['theme']) => void;

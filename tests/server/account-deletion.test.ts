@@ -13,8 +13,6 @@ import { startTestServer } from './support/test-server';
 import { readAllDocuments } from '../support/firestore-scan';
 import { submitReport } from '../support/moderation';
 
-vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
-
 const server = await startTestServer();
 const { signIn } = createSignInDriver(server);
 

@@ -14,8 +14,6 @@ import { readAllDocuments } from '../support/firestore-scan';
 import { seedReports } from '../support/moderation';
 import type { TestUser } from '../support/test-user';
 
-vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
-
 const server = await startTestServer();
 const SENTINEL = 'sentinel-text';
 

@@ -10,8 +10,6 @@ import { DAY_MS } from '@contracts/durations';
 import { createTestClient, signInWithGoogle } from '../support/test-user';
 import { startTestServer } from './support/test-server';
 
-vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
-
 const server = await startTestServer();
 const SIGN_UP = { ageConfirmed: true, uiLanguage: 'en' };
 

@@ -14,8 +14,6 @@ import { buildTextFile } from '../support/attachments/sample-files';
 import { findDocumentsContaining } from '../support/firestore-scan';
 import type { TestUser } from '../support/test-user';
 
-vi.mock('firebase-functions/logger');
-
 const server = await startTestServer();
 
 const SENTINEL = 'sentinel-9052';

@@ -12,8 +12,6 @@ import type { TestUser } from '../support/test-user';
 import { startStalledAnswer } from './support/stalled-answer';
 import { startTestServer } from './support/test-server';
 
-vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
-
 const server = await startTestServer();
 const TEXT = 'word '.repeat(200);
 const STALL = { text: TEXT, fault: { type: 'stall', tokenCount: 20 } } as const;

@@ -19,8 +19,6 @@ import { findDocumentsContaining } from '../support/firestore-scan';
 import { buildChat, buildLongChat, buildProject } from '../support/history-builders';
 import { seedHistory } from '../support/seed-history';
 
-vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
-
 const server = await startTestServer();
 const project = buildProject();
 const chat = buildChat({ texts: ['SENTINEL question', 'SENTINEL answer'], projectId: project.id });

@@ -4,8 +4,6 @@ import { processDueDocuments } from '@functions/firestore/process-due-documents'
 
 import { startTestServer } from './support/test-server';
 
-vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
-
 const { firestore } = await startTestServer();
 
 it('attempts each due document once, across pages that keep failing', async () => {

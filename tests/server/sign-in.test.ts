@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { decodeJwt } from 'jose';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { IDENTITY_PROVIDERS } from '@contracts/account';
 import { SIGN_IN_TIMEOUT_MS } from '@functions/identity/sign-in-state';
@@ -10,8 +10,6 @@ import { TICKET_LIFETIME_MS } from '@functions/identity/tickets';
 import { createSignInDriver } from './support/sign-in';
 import { startTestServer } from './support/test-server';
 import { MICROSOFT_TENANT_ID } from '../../dev/servers/identity/id-tokens';
-
-vi.mock('firebase-functions/logger', () => ({ write: vi.fn() }));
 
 const server = await startTestServer();
 const { startSignIn, submitProviderPage, authorizeUser, redeemTicket, signIn } =

@@ -1,6 +1,3 @@
-import { initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
-
 import { createAppRuntime } from '@/services/app-runtime';
 import type { AppServices } from '@/services/app-services';
 import { deviceStore } from '@/storage/key-value-store';
@@ -19,7 +16,6 @@ import { createMockFilePicker } from './mocks/file-picker';
 import { createMockFileSharing } from './mocks/file-sharing';
 import { createMockRemoteHistory } from './mocks/remote-history';
 import { createMockVoiceServices } from './mocks/voice';
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/addresses';
 
 export interface TestRuntimeOptions {
   account?: Account;
@@ -30,10 +26,6 @@ export interface TestRuntimeOptions {
   /** Handlers by endpoint path, in place from launch. */
   handlers?: Record<string, (body) => unknown>;
 }
-
-const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }));
-connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore);
-setLogLevel('silent');
 
 /** Creates the app's runtime on mocks, with a stored session. It has not yet loaded that session. */
 export async function createTestRuntime(options: TestRuntimeOptions = {}) {
@@ -64,7 +56,6 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
       getIdToken: jest.fn().mockResolvedValue('id-token'),
       subscribeToSignOut: jest.fn(),
     },
-    firestore,
     remoteHistory: createMockRemoteHistory(),
     identity: {
       requestCredential: jest.fn().mockResolvedValue({ type: 'customToken', customToken: 'token' }),
@@ -80,6 +71,7 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
     filePicker: createMockFilePicker(),
     fileSharing: createMockFileSharing(),
     voice: createMockVoiceServices(),
+    saveUiLanguage: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     applyDirection: jest.fn().mockResolvedValue(undefined),
     applyTheme: jest.fn(),

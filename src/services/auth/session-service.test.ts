@@ -1,11 +1,5 @@
-import { updateDoc } from 'firebase/firestore/lite';
-
 import { launchTestRuntime } from '../../../tests/unit/test-runtime';
 
-jest.mock('firebase/firestore/lite', () => ({
-  ...jest.requireActual('firebase/firestore/lite'),
-  updateDoc: jest.fn().mockResolvedValue(undefined),
-}));
 jest.useFakeTimers();
 
 it('restores the session after a restart without a connection', async () => {
@@ -49,10 +43,9 @@ it('keeps a withdrawal that overtook a refresh', async () => {
 });
 
 it('saves a language that was chosen offline at the next refresh', async () => {
-  const { runtime } = await launchTestRuntime({ settings: { uiLanguage: 'tr' } });
+  const { runtime, services } = await launchTestRuntime({ settings: { uiLanguage: 'tr' } });
 
   await runtime.session.refreshAccount();
 
-  const [userRef, fields] = updateDoc.mock.lastCall;
-  expect([userRef.path, fields]).toEqual(['users/uid', { uiLanguage: 'tr' }]);
+  expect(services.saveUiLanguage).toHaveBeenLastCalledWith('uid', 'tr');
 });

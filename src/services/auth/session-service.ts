@@ -1,4 +1,3 @@
-import { doc, updateDoc } from 'firebase/firestore/lite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSessionRepository, type Session } from '@/storage/session-repository';
@@ -81,7 +80,7 @@ export function createSessionService({
     if (!session || session.account.user.uiLanguage === uiLanguage) return;
     updateAccount({ user: { ...session.account.user, uiLanguage } });
     // After a failed write, the next refresh finds the old language and writes again.
-    updateDoc(doc(services.firestore, 'users', session.uid), { uiLanguage }).catch(() => {});
+    services.saveUiLanguage(session.uid, uiLanguage).catch(() => {});
   }
 
   async function endSession(): Promise<void> {
