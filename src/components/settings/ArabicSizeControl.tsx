@@ -34,7 +34,7 @@ export function ArabicSizeControl(): ReactNode {
 
   return (
     <View style={styles.control}>
-      <View style={styles.row}>
+      <View style={styles.labels}>
         <AppText variant="secondary" color="onSurfaceVariant" style={styles.fill}>
           {t('settings.arabicSize')}
         </AppText>
@@ -89,6 +89,7 @@ export function ArabicSizeControl(): ReactNode {
 
 const styles = StyleSheet.create({
   control: { gap: SPACING.xs },
+  labels: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   fill: { flex: 1 },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },

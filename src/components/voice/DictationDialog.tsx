@@ -7,6 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import type { ButtonProps } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsNarrowLayout } from '@/components/common/use-is-narrow-layout';
 import { LANGUAGE_NAMES } from '@/constants/language-names';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { useDictation, useDictationLanguage } from '@/hooks/voice/use-dictation';
@@ -38,6 +39,7 @@ function ListeningContent(): ReactNode {
   const { t } = useTranslation();
   const { transcript, resumeDictation } = useDictation();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const isNarrow = useIsNarrowLayout();
 
   function handleLanguageChange(): void {
     setIsChoosingLanguage(false);
@@ -46,7 +48,7 @@ function ListeningContent(): ReactNode {
 
   return (
     <>
-      {!isChoosingLanguage && <VoiceIndicator icon="microphone" size={136} />}
+      {!isChoosingLanguage && <VoiceIndicator icon="microphone" size={isNarrow ? 96 : 136} />}
       <LiveTranscript transcript={transcript} />
       {isChoosingLanguage ? (
         <DictationLanguageChips onChange={handleLanguageChange} />
