@@ -12,18 +12,15 @@ import { Workspace } from './Workspace';
 import { ApiContext } from '../hooks/use-submissions';
 
 function createConsoleApi(auth: Auth, user: User): ApiClient {
-  return createApiClient(
-    {
-      // The page is <functions base URL>/serveWebPage/console.
-      functionsBaseUrl: '..',
-      fetch,
-      auth: {
-        getIdToken: (forceRefresh) => user.getIdToken(forceRefresh),
-        signOut: () => auth.signOut(),
-      },
+  return createApiClient({
+    // The page is <functions base URL>/serveWebPage/console.
+    functionsBaseUrl: '..',
+    fetch,
+    auth: {
+      getIdToken: (forceRefresh) => user.getIdToken(forceRefresh),
+      signOut: () => auth.signOut(),
     },
-    () => !navigator.onLine,
-  );
+  });
 }
 
 function createQueryClient(onForbidden: () => void): QueryClient {

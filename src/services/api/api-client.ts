@@ -52,7 +52,7 @@ interface ApiConnection {
 
 export function createApiClient(
   { fetch, auth, functionsBaseUrl }: ApiConnection,
-  isOffline: () => boolean,
+  isOffline?: () => boolean,
 ): ApiClient {
   async function postWithToken(
     path: string,
@@ -71,7 +71,7 @@ export function createApiClient(
   }
 
   async function postRequest(path: string, options: PostOptions): Promise<FetchResponse> {
-    if (isOffline()) throwNetworkError();
+    if (isOffline?.()) throwNetworkError();
     let response = await postWithToken(path, options, false);
     // With a wrong device clock, Firebase treats an expired token as valid.
     if (response.status === 401) response = await postWithToken(path, options, true);
