@@ -56,3 +56,10 @@ describe('detectLanguage', () => {
     expect(detectLanguage(text)).toBeNull();
   });
 });
+
+it.each(['Teach me a dua', 'List a few sunnahs', 'Define taqwa'])(
+  'detects the request "%s" as English',
+  (text) => {
+    expect(detectLanguage(text)).toBe('en');
+  },
+);

@@ -16,11 +16,16 @@ export const MALAY_WORDS = new Set(
   mahu mahukah nak pelakon sahaja sebarang semasa telefon wang watak`.split(/\s+/),
 );
 
+/** A request such as "Teach me a dua" has no question word, and its "me" and "a" are also Romance. */
+const ENGLISH_REQUEST_WORDS = `compare define describe few find help list quote recite recommend show
+  suggest summarise summarize teach translate write`;
+
 export const LATIN_PROFILES: LanguageProfile[] = [
   {
     language: 'en',
     questionWords: 'how what when where which who why',
-    words: `${FUNCTION_WORDS.en} again allowed always back best came come day does ever explain first
+    words: `${FUNCTION_WORDS.en} ${ENGLISH_REQUEST_WORDS}
+      again allowed always back best came come day does ever explain first
       give go going good know last like long look made make money music mean meaning means name need never new now
       old people play prayer right said say see take tell thank think time two use verse want way well
       work world year`,
