@@ -21,7 +21,7 @@ const PROJECT_ENTRIES = [
 ];
 
 /** Copied instead of linked, so that patch-package leaves the checkout's packages unchanged. */
-const PATCHED_SCOPE = '@react-native-voice';
+const PATCHED_ENTRIES = ['@react-native-voice', 'react-native-drawer-layout'];
 
 async function copyProject(outputDirectory: string): Promise<void> {
   for (const entry of PROJECT_ENTRIES) {
@@ -31,7 +31,7 @@ async function copyProject(outputDirectory: string): Promise<void> {
   for (const entry of await readdir('node_modules')) {
     const sourcePath = path.resolve('node_modules', entry);
     const outputPath = path.join(outputDirectory, 'node_modules', entry);
-    if (entry === PATCHED_SCOPE) await cp(sourcePath, outputPath, { recursive: true });
+    if (PATCHED_ENTRIES.includes(entry)) await cp(sourcePath, outputPath, { recursive: true });
     else await symlink(sourcePath, outputPath);
   }
 }

@@ -177,6 +177,14 @@ describe('Android', () => {
   });
 });
 
+it('patches the drawer to follow the reduced-motion setting', () => {
+  const source = project.readText(
+    'node_modules/react-native-drawer-layout/lib/module/views/Drawer.native.js',
+  );
+
+  expect(source).toContain('reduceMotion: ReduceMotion.System');
+});
+
 describe('the patch of @react-native-voice/voice', () => {
   const readPackageFile = (filePath: string) =>
     project.readText(`node_modules/@react-native-voice/voice/${filePath}`);
