@@ -65,6 +65,8 @@ export function createSearchIndex(
 ): SearchIndex {
   const words = createWordIndex();
   const indexedConversations = new Map<string, IndexedConversation>();
+  /** Checking the whole list again for every batch would take quadratic time. */
+  const remainingByList = new WeakMap<CachedConversation[], CachedConversation[]>();
 
   function isStale({ id, revision, title }: CachedConversation): boolean {
     const indexed = indexedConversations.get(id);
@@ -86,10 +88,12 @@ export function createSearchIndex(
 
   return {
     async indexNextBatch(conversations) {
-      const staleConversations = conversations.filter(isStale);
+      const staleConversations =
+        remainingByList.get(conversations) ?? conversations.filter(isStale);
       for (const conversation of staleConversations.slice(0, INDEXING_BATCH_SIZE)) {
-        await indexConversation(conversation);
+        if (isStale(conversation)) await indexConversation(conversation);
       }
+      remainingByList.set(conversations, staleConversations.slice(INDEXING_BATCH_SIZE));
       return staleConversations.length <= INDEXING_BATCH_SIZE;
     },
     search(conversations, terms) {
