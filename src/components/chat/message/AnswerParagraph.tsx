@@ -15,7 +15,12 @@ import { getTextDirection } from '@contracts/text-direction';
 import type { Paragraph, TextRun } from './parse-markdown';
 
 const HEADING_VARIANTS: TextVariant[] = ['heading', 'subheading'];
-const CURSOR = '\u00A0●';
+const CURSOR_TEXT = '\u00A0●';
+const CURSOR = (
+  <TextSpan aria-hidden color="primary">
+    {CURSOR_TEXT}
+  </TextSpan>
+);
 const BULLET = '•';
 
 interface RunProps {
@@ -107,11 +112,7 @@ export function AnswerParagraph({
       {runs.map((run, index) => (
         <Run key={index} run={run} sources={sources} language={language} />
       ))}
-      {hasCursor && (
-        <TextSpan aria-hidden color="primary">
-          {CURSOR}
-        </TextSpan>
-      )}
+      {hasCursor && CURSOR}
     </AppText>
   );
   if (!isQuote && !listDepth) return text;
