@@ -16,7 +16,7 @@ const OUTPUT_DIRECTORY = path.resolve('dev/dist');
 async function startStaticPreview(): Promise<void> {
   const [corpusPath] = await Promise.all([
     ensureDevelopmentCorpus(),
-    promisify(execFile)('expo', ['export', '--platform', 'web', '--no-minify'], {
+    promisify(execFile)('expo', ['export', '--platform', 'web'], {
       cwd: 'dev',
       env: { ...process.env, ...OFFLINE_ENVIRONMENT },
     }),
