@@ -9,8 +9,11 @@ import type { Source } from '@contracts/sources';
 import { AnswerParagraph } from './AnswerParagraph';
 import { appendPlainText, parseMarkdown, splitBlocks, splitPlainSuffix } from './parse-markdown';
 
-/** React skips a finished group as a whole, so a chunk costs about the same in a long answer. */
-const MIN_GROUP_LENGTH = 2_000;
+/**
+ * The minimum part length at each level of splitting; the last level yields single blocks. React skips
+ * a finished group as a whole, so a chunk costs about the same in a long answer as in a short one.
+ */
+const MIN_PART_LENGTHS = [8_000, 1_000, 0];
 
 interface BlockProps {
   markdown: string;
@@ -55,21 +58,29 @@ const Block = memo(function Block(props: BlockProps): ReactNode {
   return <SourceBlock source={segment.source} language={language} onLongPress={onLongPress} />;
 });
 
-const BlockGroup = memo(function BlockGroup({
+function GroupParts({
+  level,
   markdown,
   hasCursor,
   ...blockProps
-}: BlockProps): ReactNode {
-  const blocks = splitBlocks(markdown);
-  return blocks.map((block, index) => (
-    <Block
-      key={index}
-      {...blockProps}
-      markdown={block}
-      hasCursor={hasCursor && index === blocks.length - 1}
-    />
-  ));
-});
+}: BlockProps & { level: number }): ReactNode {
+  const parts = splitBlocks(markdown, MIN_PART_LENGTHS[level]);
+  const isLastLevel = level === MIN_PART_LENGTHS.length - 1;
+  return parts.map((part, index) => {
+    const partProps = {
+      ...blockProps,
+      markdown: part,
+      hasCursor: hasCursor && index === parts.length - 1,
+    };
+    return isLastLevel ? (
+      <Block key={index} {...partProps} />
+    ) : (
+      <BlockGroup key={index} level={level + 1} {...partProps} />
+    );
+  });
+}
+
+const BlockGroup = memo(GroupParts);
 
 interface AnswerBodyProps {
   answer: Pick<Message, 'text' | 'sources' | 'language' | 'status'>;
@@ -80,15 +91,14 @@ export function AnswerBody({
   answer: { text, sources, language, status },
   onLongPress,
 }: AnswerBodyProps): ReactNode {
-  const groups = splitBlocks(text, MIN_GROUP_LENGTH);
-  return groups.map((group, index) => (
+  return (
     <BlockGroup
-      key={index}
-      markdown={group}
+      level={0}
+      markdown={text}
       sources={sources}
       language={language}
-      hasCursor={status === 'streaming' && index === groups.length - 1}
+      hasCursor={status === 'streaming'}
       onLongPress={onLongPress}
     />
-  ));
+  );
 }
