@@ -5,7 +5,7 @@ import type { Route } from '../http/route';
 
 const HEADERS = {
   'Cache-Control': 'public, max-age=3600',
-  'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'",
+  'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'",
   Vary: 'Accept-Language',
 };
 

@@ -11,18 +11,21 @@ export const LEGAL_PAGES: { page: LegalPage; path: string }[] = [
   { page: 'deletion', path: 'delete-account' },
 ];
 
+// The same function serves these fonts for the moderator console.
 const STYLESHEET = `
+@font-face { font-family: Vazirmatn; src: url(console/Vazirmatn_400Regular.ttf); unicode-range: U+0600-06FF, U+200C; }
+@font-face { font-family: NotoSansBengali; src: url(console/NotoSansBengali_400Regular.ttf); unicode-range: U+0964-09FF, U+200C-200D; }
 :root { color-scheme: light dark; --background: #FBFAF6; --text: #17201D; --link: #0B6B53; --rule: #E3E1D8; }
 @media (prefers-color-scheme: dark) {
   :root { --background: #0E1412; --text: #E8EEEB; --link: #6FD3B2; --rule: #2B3632; }
 }
-body { max-width: 45rem; margin: auto; padding: 1rem 1.25rem; font: 1rem/1.7 system-ui, sans-serif;
+body { max-width: 45rem; margin: auto; padding: 1rem 1.25rem; font: 1rem/1.7 Vazirmatn, NotoSansBengali, system-ui, sans-serif;
   background: var(--background); color: var(--text); overflow-wrap: break-word; }
 body:lang(ur) { line-height: 2.2; }
 header, nav, footer { display: flex; flex-wrap: wrap; align-items: center; column-gap: 1.25rem; }
 main { margin: 0.75rem 0; padding-bottom: 1rem; border-block: 1px solid var(--rule); }
 strong { flex-grow: 1; font-size: 1.375rem; color: var(--link); }
-strong, h1 { font-family: Georgia, serif; }
+strong, h1 { font-family: Vazirmatn, NotoSansBengali, Georgia, serif; }
 h2 { margin: 1.75rem 0 0; font-size: 1.125rem; }
 p { margin-top: 0.25rem; white-space: pre-line; }
 a { padding: 0.6rem 0; color: var(--link); }`;
