@@ -16,7 +16,11 @@ const DEVELOPMENT_PATH_PATTERN = /^\/?(dev|tests)\//;
 const DEFERRED_PATH_PATTERN = /^functions\/src\/(attachments|billing)\/(?!.*-config\.ts$)/;
 
 function runCommand(command: string, commandArguments: string[], cwd = '.'): void {
-  execFileSync(command, commandArguments, { cwd, env: { ...process.env, ...OFFLINE_ENVIRONMENT } });
+  execFileSync(command, commandArguments, {
+    cwd,
+    encoding: 'utf8',
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+  });
 }
 
 function assertNoMatch(bundleName: string, sourcePaths: string[], pattern: RegExp): void {
@@ -76,9 +80,10 @@ async function checkFunctionsPackage(directory: string): Promise<void> {
     ['ci', '--prefer-offline', '--no-audit', '--ignore-scripts', '--prefix', '.'],
     directory,
   );
-  const imports = readdirSync(path.join(directory, 'lib')).map(
-    (fileName) => `import './lib/${fileName}';`,
-  );
+  // A worker script needs its workerData, so the main thread cannot import it.
+  const imports = readdirSync(path.join(directory, 'lib'))
+    .filter((fileName) => !fileName.endsWith('-worker.mjs'))
+    .map((fileName) => `import './lib/${fileName}';`);
   runCommand('node', ['--input-type=module', '--eval', imports.join('\n')], directory);
   console.log('The functions package installs and loads outside the checkout');
 }
