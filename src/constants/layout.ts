@@ -24,3 +24,11 @@ export const CONTENT_COLUMN = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
+
+export const PILL_BUTTON = {
+  minHeight: 52,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: RADII.dialog,
+} as const;

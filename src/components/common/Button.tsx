@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import type { ColorToken } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, PILL_BUTTON, SPACING } from '@/constants/layout';
 import { useAppearance } from '@/hooks/use-appearance';
 
 import { AppIcon } from './AppIcon';
@@ -81,14 +81,10 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...PILL_BUTTON,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xxl,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.dialog,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
   label: { flexShrink: 1 },

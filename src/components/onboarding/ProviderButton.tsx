@@ -12,7 +12,7 @@ import {
   PROVIDER_LOGO_PATHS,
   PROVIDER_NAMES,
 } from '@/constants/identity-providers';
-import { RADII, SPACING } from '@/constants/layout';
+import { PILL_BUTTON, SPACING } from '@/constants/layout';
 import { useAppearance } from '@/hooks/use-appearance';
 import type { IdentityProvider } from '@contracts/account';
 
@@ -76,14 +76,10 @@ export function ProviderButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...PILL_BUTTON,
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderWidth: 1,
-    borderRadius: RADII.dialog,
   },
   label: { flexShrink: 1 },
 });
